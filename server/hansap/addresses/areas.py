@@ -15,6 +15,7 @@ class Area:
     province: Province
     district: str  # "용인시 처인구"; empty in 세종.
     town: str  # The 읍 or 면 of a 리; empty for a 동.
+    region_address: str  # All regions above the area: "경기도 용인시 처인구 포곡읍".
     name: str
     lat: float
     lng: float
@@ -28,15 +29,10 @@ class Area:
         return self.district
 
     @property
-    def region_address(self) -> str:
-        """The address up to the area's own name: "경기도 용인시 처인구 포곡읍"."""
-        return " ".join(filter(None, (self.province.official_name, self.district, self.town)))
-
-    @property
     def city_key(self) -> tuple[Province, str]:
         """Identifies the 시 or 군, or the metropolitan city, within which a road is numbered."""
-        city = "" if self.province.is_metropolitan else self.district.partition(" ")[0]
-        return self.province, city
+        city = self.district.partition(" ")[0]
+        return self.province, "" if city.endswith("구") else city
 
     def measure_distance_km(self, lat: float, lng: float) -> float:
         """Use the equirectangular approximation, which suffices within one country."""

@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from hansap.addresses.areas import Area
 from hansap.addresses.parser import (
@@ -37,11 +37,11 @@ class Candidate:
 class _Reading:
     end: int
     spacing_error_count: int
-    candidates: list[Candidate] = field(default_factory=list)
+    candidates: list[Candidate]  # Empty for a contradiction.
 
     @property
-    def rank(self) -> tuple[int, int]:
-        return self.end, -self.spacing_error_count
+    def rank(self) -> tuple[int, bool, int]:
+        return self.end, bool(self.candidates), -self.spacing_error_count
 
 
 def find_candidates(table: AddressTable, text: str) -> list[Candidate]:
@@ -65,14 +65,14 @@ def find_road_candidates(ranges: Iterable[NumberRange], number: int | None) -> l
         area = number_range.area
         cities[area.city_key].append(Candidate(area, number_range.measure_gap(number)))
     nearest = [c for candidates in cities.values() for c in select_nearest(candidates)]
-    # Another city's road stays a candidate if the number could be a new building on it.
-    return select_nearest(nearest, NUMBER_TOLERANCE)
+    # The number rules out a city's road only if it fits the road of another city.
+    return [c for c in nearest if c.number_gap <= NUMBER_TOLERANCE] or nearest
 
 
-def select_nearest(candidates: list[Candidate], tolerance: int = 0) -> list[Candidate]:
-    """Return the candidates whose `number_gap` is within `tolerance` of the smallest."""
+def select_nearest(candidates: list[Candidate]) -> list[Candidate]:
+    """Return the candidates with the smallest `number_gap`."""
     smallest_gap = min((candidate.number_gap for candidate in candidates), default=0)
-    return [c for c in candidates if c.number_gap <= smallest_gap + tolerance]
+    return [c for c in candidates if c.number_gap == smallest_gap]
 
 
 def _is_region_only(text: str, scopes: list[Scope], end: int) -> bool:

@@ -9,6 +9,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from hansap.addresses.areas import Area
+from hansap.addresses.regions import PROVINCES
 from hansap.addresses.table import AddressTable
 
 MAX_NAME_LENGTH = 14
@@ -16,15 +17,16 @@ MAX_NAME_LENGTH = 14
 MAX_REGION_COUNT = 5
 
 _REGION_UNITS = ("도", "시", "군", "구", "읍", "면")
+_SHORT_PROVINCE_NAMES = {province.short_name for province in PROVINCES.values()}
 _UNKNOWN_REGION = re.compile(r"[가-힣]{1,6}\d?[구읍면동](?= )")
 # An area name ends at a space or a lot number, so that 신동아아파트 is not read as 신동.
 _AREA_END = re.compile(r"$| |산? ?\d")
 _LOT_NUMBER = re.compile(r" ?산? ?\d")
-_NUMBERED_AREA = re.compile(r"(.+?)제?\d[\d.]*([동리])")
+_NUMBERED_AREA = re.compile(r"([가-힣]+?)제?\d\d?(?:\.\d\d?)*([동리])")
 _BUILDING_NUMBER = re.compile(r" ?(?:지하 ?)?(\d+)")
 # The rest of a longer name that the table lacks, after 테헤란로 in 테헤란로99길. A 번길 is exempt:
 # it is named after the building number at which it leaves its parent road.
-_NAME_CONTINUATION = re.compile(r" ?\d+(?:[가-힣]?[길로]|가)(?![가-힣])| \d+ 길 ?\d")
+_NAME_CONTINUATION = re.compile(r" ?\d+(?!번)(?:[가-힣]?[길로]|가)(?![가-힣])| \d+ 길 ?\d")
 
 
 @dataclass(frozen=True)
@@ -110,9 +112,12 @@ def _extend_scope(table: AddressTable, text: str, scope: Scope) -> Iterator[Scop
             continue
         if areas := region_areas & scope.areas if scope.end else region_areas:
             error_count = scope.spacing_error_count + _count_spacing_errors(text, scope.end, end)
-            # 고덕중앙로 is a road that the table lacks, not 중앙로 in 고덕.
-            allows_road = _is_word_boundary(text, end) or name.endswith(_REGION_UNITS)
-            yield Scope(areas, end, error_count, allows_road)
+            if _is_word_boundary(text, end) or name.endswith(_REGION_UNITS):
+                yield Scope(areas, end, error_count)
+            else:
+                # With neither a unit nor a space, the name may be a part of another name:
+                # 금정구서동 is not 구서동 in 금정, and 고덕중앙로 is not 중앙로 in 고덕.
+                yield Scope(areas, end, error_count + 1, allows_road=name in _SHORT_PROVINCE_NAMES)
 
     # A 구, 읍, 면 or 행정동 newer than the table narrows nothing, and contradicts nothing.
     if scope.end and (word := _UNKNOWN_REGION.match(text, scope.end + 1)):

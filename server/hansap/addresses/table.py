@@ -37,10 +37,13 @@ def load_address_table() -> AddressTable:
     region_members = defaultdict(list)
     for row in _read_rows(AREAS_PATH):
         province, district, town, name, lat, lng, count, is_legal, aliases, former_regions = row
+        current_province = PROVINCES[TRANSFERRED_DISTRICTS.get((province, district), province)]
+        region_address = " ".join(filter(None, (current_province.official_name, district, town)))
         area = Area(
-            province=PROVINCES[TRANSFERRED_DISTRICTS.get((province, district), province)],
+            province=current_province,
             district=sys.intern(district),
             town=sys.intern(town),
+            region_address=sys.intern(region_address),
             name=name,
             lat=float(lat),
             lng=float(lng),
