@@ -1,0 +1,11 @@
+from hansap.schemas import ApiModel
+
+
+class GeocodedAddress(ApiModel):
+    lat: float
+    lng: float
+    area_name: str
+
+
+class AddressSuggestion(ApiModel):
+    address: str
