@@ -1,0 +1,83 @@
+"""Scheduler jobs that apply due transitions. Any number of workers may run them at once."""
+
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+
+import structlog
+from sqlalchemy import ColumnElement, select
+
+from hansap.orders.closing import close_as_completed, close_as_expired
+from hansap.orders.enums import ACTIVE_STATES, UNASSIGNED_STATES, UNDERWAY_STATES, OrderState
+from hansap.orders.models import ACTIVE_BID_COUNT, AUTO_COMPLETION_DELAY, Order, has_state
+from hansap.orders.reminders import send_reminder
+from hansap.orders.updates import announce_order_update
+from hansap.orders.view import lock_order
+from hansap.runtime import Runtime, Transaction
+from hansap.strikes.models import is_report_due
+
+logger = structlog.get_logger()
+
+
+async def process_due_orders(
+    runtime: Runtime,
+    is_due: Callable[[datetime], ColumnElement[bool]],
+    process: Callable[[Transaction, Order], Awaitable[None]],
+) -> None:
+    """Process each due order in its own transaction, so that a failure delays no other order."""
+    async with runtime.begin_transaction() as transaction:
+        condition = is_due(transaction.now)
+        order_ids = (await transaction.session.scalars(select(Order.id).where(condition))).all()
+
+    for order_id in order_ids:
+        try:
+            async with runtime.begin_transaction() as transaction:
+                await lock_order(transaction, order_id)
+                # A request or another worker may have changed the order since the first query.
+                statement = select(Order).where(Order.id == order_id, condition)
+                if order := await transaction.session.scalar(statement):
+                    await process(transaction, order)
+        except Exception:
+            logger.exception("due_order_failed", order_id=str(order_id))
+
+
+def is_expiry_due(now: datetime) -> ColumnElement[bool]:
+    has_ended_without_bids = (Order.bidding_ends_at <= now) & (ACTIVE_BID_COUNT == 0)
+    return has_state(*UNASSIGNED_STATES) & ((Order.starts_at <= now) | has_ended_without_bids)
+
+
+def is_start_due(now: datetime) -> ColumnElement[bool]:
+    return has_state(OrderState.ASSIGNED) & (Order.starts_at <= now)
+
+
+def is_completion_due(now: datetime) -> ColumnElement[bool]:
+    """A no-show report that is due comes first, however late the worker is."""
+    return (
+        has_state(*UNDERWAY_STATES)
+        & (Order.work_ends_at <= now - AUTO_COMPLETION_DELAY)
+        & ~Order.no_show_report.has(is_report_due(now))
+    )
+
+
+def is_reminder_due(now: datetime) -> ColumnElement[bool]:
+    return has_state(*ACTIVE_STATES) & (Order.reminder_due_at <= now)
+
+
+async def start_order(transaction: Transaction, order: Order) -> None:
+    order.state = OrderState.IN_PROGRESS
+    announce_order_update(transaction, order)
+
+
+async def expire_due_orders(runtime: Runtime) -> None:
+    await process_due_orders(runtime, is_expiry_due, close_as_expired)
+
+
+async def start_due_orders(runtime: Runtime) -> None:
+    await process_due_orders(runtime, is_start_due, start_order)
+
+
+async def complete_due_orders(runtime: Runtime) -> None:
+    await process_due_orders(runtime, is_completion_due, close_as_completed)
+
+
+async def send_due_reminders(runtime: Runtime) -> None:
+    await process_due_orders(runtime, is_reminder_due, send_reminder)

@@ -1,0 +1,33 @@
+"""Who is offered an order. The list, the detail, the writes and the pushes all use these."""
+
+from sqlalchemy import ColumnElement, ScalarSelect, select
+from sqlalchemy.orm import aliased
+
+from hansap.blocks.conditions import UserIdExpression, is_blocked_pair
+from hansap.operators.models import OperatorProfile
+from hansap.orders.enums import OrderType
+from hansap.orders.models import Order
+from hansap.tables import inline_enum
+
+IS_NATIONWIDE = Order.type == inline_enum(OrderType.MONTHLY)
+
+
+def select_yard_point(operator_id: UserIdExpression) -> ScalarSelect[str | None]:
+    profile = aliased(OperatorProfile)
+    return select(profile.yard_point).where(profile.user_id == operator_id).scalar_subquery()
+
+
+def is_order_blocked_for(user_id: UserIdExpression) -> ColumnElement[bool]:
+    """A block with a linked handover's original client hides it, like a block with its poster."""
+    return is_blocked_pair(user_id, Order.poster_id) | is_blocked_pair(
+        user_id, Order.original_client_id
+    )
+
+
+def is_eligible_operator(operator_id: UserIdExpression) -> ColumnElement[bool]:
+    """Whether `operator_id` may take the order, distance aside."""
+    return (
+        (Order.poster_id != operator_id)
+        & Order.original_client_id.is_distinct_from(operator_id)
+        & ~is_order_blocked_for(operator_id)
+    )
