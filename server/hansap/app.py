@@ -1,0 +1,106 @@
+"""Assembly of the HTTP and socket application from settings and adapters."""
+
+import gc
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+from starlette.routing import WebSocketRoute
+
+from hansap.adapters.protocols import Adapters
+from hansap.addresses.router import router as addresses_router
+from hansap.addresses.table import load_address_table
+from hansap.auth.router import router as auth_router
+from hansap.bids.router import router as bids_router
+from hansap.blocks.router import router as blocks_router
+from hansap.chat.router import router as chat_router
+from hansap.chat.socket_handlers import register_chat_handlers
+from hansap.notifications.router import router as notifications_router
+from hansap.operators.router import router as operators_router
+from hansap.orders.list_router import router as order_lists_router
+from hansap.orders.router import router as orders_router
+from hansap.profiles.router import router as profiles_router
+from hansap.ratings.router import router as ratings_router
+from hansap.realtime.connections import register_connection_handlers
+from hansap.runtime import Runtime
+from hansap.settings import Settings
+from hansap.strikes.router import router as no_shows_router
+from hansap.subscriptions.router import router as subscriptions_router
+from hansap.users.errors import UnauthenticatedError
+from hansap.users.router import router as account_router
+from hansap.web.error_responses import COMMON_RESPONSES, describe_errors, register_error_handlers
+from hansap.web.health import router as health_router
+from hansap.web.request_context import RequestContextMiddleware
+from hansap.work_records.router import router as work_records_router
+
+MAX_BODY_BYTES = 64 * 1024
+
+PUBLIC_ROUTERS = (health_router, auth_router)
+# /orders/nearby must precede /orders/{orderId}.
+SIGNED_IN_ROUTERS = (
+    order_lists_router,
+    orders_router,
+    bids_router,
+    no_shows_router,
+    ratings_router,
+    work_records_router,
+    account_router,
+    operators_router,
+    profiles_router,
+    addresses_router,
+    chat_router,
+    blocks_router,
+    notifications_router,
+    subscriptions_router,
+)
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    load_address_table()
+    # Keep the start-up objects out of later collections, whose pauses grow with the heap.
+    gc.freeze()
+    yield
+    await app.state.runtime.close()
+
+
+def create_api() -> FastAPI:
+    """Return the routes alone, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Hansap",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        responses=COMMON_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        # The interactive pages load their scripts from a third-party host.
+        docs=None,
+    )
+    register_error_handlers(app)
+    for router in PUBLIC_ROUTERS:
+        app.include_router(router)
+    for router in SIGNED_IN_ROUTERS:
+        app.include_router(router, responses=describe_errors(UnauthenticatedError))
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    runtime = Runtime(settings, adapters)
+    register_connection_handlers(runtime)
+    register_chat_handlers(runtime)
+
+    app = create_api()
+    app.state.runtime = runtime
+    app.add_middleware(RequestContextMiddleware, clock=adapters.clock)
+    # Only WebSocket requests reach Socket.IO, whose HTTP transport is unused.
+    app.router.routes.append(
+        WebSocketRoute("/socket.io/", socketio.ASGIApp(runtime.socket_server, socketio_path=None))
+    )
+    return app

@@ -1,0 +1,103 @@
+"""The worker's activities: interval jobs, and the loops that drain the outbox."""
+
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
+from datetime import UTC, datetime
+from functools import partial
+
+import structlog
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from hansap.notifications.delivery import deliver_pushes
+from hansap.notifications.expansion import expand_broadcast_event, expand_direct_events
+from hansap.operators.licence import announce_licence_results
+from hansap.orders.timers import (
+    complete_due_orders,
+    expire_due_orders,
+    send_due_reminders,
+    start_due_orders,
+)
+from hansap.retention import delete_expired_rows
+from hansap.runtime import Runtime
+from hansap.strikes.no_shows import resolve_no_show_reports
+from hansap.subscriptions.receipts import renew_due_subscriptions
+
+logger = structlog.get_logger()
+
+Job = Callable[[Runtime], Awaitable[None]]
+# Does one batch of work, and returns whether there was any.
+OutboxStep = Callable[[Runtime], Awaitable[bool]]
+
+JOB_INTERVAL_SECONDS: dict[Job, int] = {
+    expire_due_orders: 5,
+    start_due_orders: 5,
+    resolve_no_show_reports: 5,
+    complete_due_orders: 30,
+    send_due_reminders: 30,
+    announce_licence_results: 30,
+    renew_due_subscriptions: 60,
+    delete_expired_rows: 600,
+}
+
+# Direct and broadcast pushes have loops of their own, so a large broadcast delays no dispatch.
+OUTBOX_LOOP_COUNTS: dict[OutboxStep, int] = {
+    expand_direct_events: 1,
+    expand_broadcast_event: 1,
+    partial(deliver_pushes, is_broadcast=False): 2,
+    partial(deliver_pushes, is_broadcast=True): 3,
+}
+POLL_INTERVAL_SECONDS = 0.1
+FAILURE_DELAY_SECONDS = 1
+
+
+async def run_due_jobs(runtime: Runtime) -> None:
+    """Run every interval job once."""
+    for job in JOB_INTERVAL_SECONDS:
+        await job(runtime)
+
+
+async def drain_outbox(runtime: Runtime) -> None:
+    """Expand every event and send every due push that no other loop has claimed."""
+    for step in OUTBOX_LOOP_COUNTS:
+        while await step(runtime):
+            pass
+
+
+async def run_outbox_loop(runtime: Runtime, step: OutboxStep, stop_event: asyncio.Event) -> None:
+    while not stop_event.is_set():
+        try:
+            delay_seconds = 0 if await step(runtime) else POLL_INTERVAL_SECONDS
+        except Exception:
+            logger.exception("outbox_step_failed")
+            delay_seconds = FAILURE_DELAY_SECONDS
+        with suppress(TimeoutError):
+            await asyncio.wait_for(stop_event.wait(), delay_seconds)
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, seconds in JOB_INTERVAL_SECONDS.items():
+        scheduler.add_job(
+            job, "interval", [runtime], seconds=seconds, next_run_time=datetime.now(UTC)
+        )
+    return scheduler
+
+
+@asynccontextmanager
+async def run_background_work(runtime: Runtime) -> AsyncIterator[None]:
+    """Work until the block ends. Running push batches then finish, and running jobs roll back."""
+    stop_event = asyncio.Event()
+    scheduler = create_scheduler(runtime)
+    scheduler.start()
+    loops = [
+        asyncio.create_task(run_outbox_loop(runtime, step, stop_event))
+        for step, loop_count in OUTBOX_LOOP_COUNTS.items()
+        for _ in range(loop_count)
+    ]
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        stop_event.set()
+        await asyncio.gather(*loops)
