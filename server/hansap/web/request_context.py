@@ -28,9 +28,12 @@ class RequestContextMiddleware:
 
         request_id = uuid4().hex
         started_at = time.perf_counter()
+        has_response_started = False
 
         async def send_with_headers(message: Message) -> None:
+            nonlocal has_response_started
             if message["type"] == "http.response.start":
+                has_response_started = True
                 headers = MutableHeaders(scope=message)
                 headers[REQUEST_ID_HEADER] = request_id
                 headers[SERVER_TIME_HEADER] = self.clock.get_now().isoformat(
@@ -50,4 +53,7 @@ class RequestContextMiddleware:
             try:
                 await self.app(scope, receive, send_with_headers)
             except Exception as error:
+                # The body size limit, for one, sends its 413 and then raises to end the request.
+                if has_response_started:
+                    raise
                 await build_error_response(error)(scope, receive, send_with_headers)
