@@ -1,18 +1,41 @@
 """The declarative base and the column types that the models share."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import Enum as PythonEnum
 from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, DateTime, Enum, ForeignKey, MetaData, Text, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    TypeDecorator,
+    literal_column,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id"))]
 OrderId = Annotated[UUID, mapped_column(ForeignKey("orders.id"))]
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """A `timestamptz` that loads in UTC instead of the database session's time zone.
+
+    Adding a timedelta to a datetime whose zone has daylight saving time can be off by an hour.
+    """
+
+    impl = DateTime(timezone=True)
+    cache_ok = True
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value.astimezone(UTC) if value else None
 
 
 def get_enum_values(enum_class: type[PythonEnum]) -> list[str]:
@@ -32,7 +55,7 @@ class Base(DeclarativeBase):
     type_annotation_map = {  # noqa: RUF012
         str: Text(),
         list[str]: ARRAY(Text()),
-        datetime: DateTime(timezone=True),
+        datetime: UtcDateTime(),
         StrEnum: Enum(
             StrEnum,
             native_enum=False,
