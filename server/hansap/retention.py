@@ -30,7 +30,7 @@ async def delete_expired_rows(runtime: Runtime) -> None:
         .where(
             User.deleted_at.is_not(None),
             User.deleted_subject_hash.is_not(None),
-            User.restricted_until <= now,
+            User.restricted_until.is_(None) | (User.restricted_until <= now),
         )
         .values(deleted_subject_hash=None),
     )

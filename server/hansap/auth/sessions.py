@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from hansap.auth.hashing import compute_keyed_hash
@@ -27,21 +27,28 @@ SELECT_SESSION_USER = (
 async def find_or_create_user(
     transaction: Transaction, settings: Settings, auth_subject: str
 ) -> User:
-    """A new account inherits the restriction of a deleted one with the same `auth_subject`."""
+    """A new account takes over the restriction of a deleted one with the same `auth_subject`."""
     channel, _, destination = auth_subject.partition(":")
-    inherited_restriction = select(func.max(User.restricted_until)).where(
-        User.deleted_at.is_not(None),
-        User.deleted_subject_hash == compute_keyed_hash(settings, auth_subject),
+    inherited_restriction = await transaction.session.scalar(
+        update(User)
+        .where(
+            User.deleted_at.is_not(None),
+            User.deleted_subject_hash == compute_keyed_hash(settings, auth_subject),
+        )
+        .values(deleted_subject_hash=None)
+        .returning(User.restricted_until)
     )
     await transaction.session.execute(
         insert(User)
         .values(
             auth_subject=auth_subject,
             phone=destination if channel == "sms" else None,
-            restricted_until=inherited_restriction.scalar_subquery(),
+            restricted_until=inherited_restriction,
             created_at=transaction.now,
         )
-        .on_conflict_do_nothing(index_elements=[User.auth_subject])
+        .on_conflict_do_nothing(
+            index_elements=[User.auth_subject], index_where=User.auth_subject.is_not(None)
+        )
     )
     users = await transaction.session.scalars(select(User).where(User.auth_subject == auth_subject))
     return users.one()

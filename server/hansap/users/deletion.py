@@ -9,7 +9,7 @@ from hansap.auth.models import AuthSession, SignInChallenge
 from hansap.auth.sessions import revoke_sessions
 from hansap.bids.closing import withdraw_bids
 from hansap.bids.models import Bid
-from hansap.chat.models import Message
+from hansap.chat.models import Message, ThreadMember
 from hansap.chat.threads import announce_closed_threads
 from hansap.notifications.models import Notification
 from hansap.operators.models import Equipment, LicenceImage
@@ -29,14 +29,16 @@ from hansap.work_records.models import WorkRecord
 async def delete_account(transaction: Transaction, settings: Settings, user: User) -> None:
     await lock_unassigned_orders(transaction, user)
     await lock_current_user(transaction, user)
+    # Reading again finds an order that was posted before the user's row was locked.
+    unassigned_orders = await lock_unassigned_orders(transaction, user)
     await check_no_unfinished_job(transaction, user)
 
-    # Reading again finds an order that was posted before the user's row was locked.
-    for order in await lock_unassigned_orders(transaction, user):
+    for order in unassigned_orders:
         await close_as_cancelled(transaction, order, cancelled_by=user.id, reason=None)
     await withdraw_bids(transaction, Bid.operator_id == user.id)
     await revoke_sessions(transaction, AuthSession.user_id == user.id)
     await announce_closed_threads(transaction, user_id=user.id)
+    await erase_messages(transaction, user)
     await erase_owned_rows(transaction, user)
     await erase_typed_text(transaction, user)
     erase_identity(transaction, settings, user)
@@ -60,11 +62,20 @@ async def check_no_unfinished_job(transaction: Transaction, user: User) -> None:
         raise DeletionBlockedError("a job is assigned or in progress, or a no-show is pending")
 
 
+async def erase_messages(transaction: Transaction, user: User) -> None:
+    await transaction.session.execute(delete(Message).where(Message.sender_id == user.id))
+    thread_ids = select(ThreadMember.thread_id).where(ThreadMember.user_id == user.id)
+    await transaction.session.execute(
+        update(ThreadMember)
+        .where(ThreadMember.thread_id.in_(thread_ids), ThreadMember.counterpart_id == user.id)
+        .values(unread_count=0)
+    )
+
+
 async def erase_owned_rows(transaction: Transaction, user: User) -> None:
     for statement in (
         delete(Equipment).where(Equipment.operator_id == user.id),
         delete(LicenceImage).where(LicenceImage.operator_id == user.id),
-        delete(Message).where(Message.sender_id == user.id),
         delete(Notification).where(Notification.user_id == user.id),
         delete(Receipt).where(Receipt.user_id == user.id),
         delete(SignInChallenge).where(SignInChallenge.auth_subject == user.auth_subject),

@@ -16,12 +16,15 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("(auth_subject IS NULL) = (deleted_at IS NOT NULL)", name="auth_subject"),
         CheckConstraint("(quiet_start IS NULL) = (quiet_end IS NULL)", name="quiet_hours"),
+        # PostgreSQL treats a column with a full unique index as a key. Clearing it at deletion
+        # would then wait for other transactions' foreign-key checks, and could deadlock with them.
+        Index(None, "auth_subject", unique=True, postgresql_where=text("auth_subject IS NOT NULL")),
         Index(None, "deleted_subject_hash", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     id: Mapped[UuidKey]
     # "email:<address>" or "sms:<E.164 number>".
-    auth_subject: Mapped[str | None] = mapped_column(unique=True)
+    auth_subject: Mapped[str | None]
     # Null until first-time setup, and after deletion.
     display_name: Mapped[str | None]
     # The contact number in E.164 form. It is never used for sign-in.
@@ -31,7 +34,7 @@ class User(Base):
     restricted_until: Mapped[datetime | None]
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
-    # A keyed hash of auth_subject, kept only while a deleted account's restriction lasts.
+    # A keyed hash of auth_subject, kept until a deleted account's restriction ends or passes on.
     deleted_subject_hash: Mapped[str | None]
 
     notify_new_orders: Mapped[bool] = mapped_column(default=True)

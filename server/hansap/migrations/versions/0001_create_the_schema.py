@@ -106,7 +106,13 @@ def upgrade() -> None:
             "(quiet_start IS NULL) = (quiet_end IS NULL)", name=op.f("ck_users_quiet_hours")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+    )
+    op.create_index(
+        op.f("ix_users_auth_subject"),
+        "users",
+        ["auth_subject"],
+        unique=True,
+        postgresql_where=sa.text("auth_subject IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_users_deleted_subject_hash"),
