@@ -33,6 +33,7 @@ class GorushLog(BaseModel):
 
 
 class GorushResponse(BaseModel):
+    counts: int
     logs: list[GorushLog] | None = None
 
 
@@ -69,10 +70,12 @@ class GorushPushSender:
 def check_gorush_response(response_body: bytes) -> None:
     """gorush answers HTTP 200 for a failed push too, and lists the failure in `logs`."""
     try:
-        logs = GorushResponse.model_validate_json(response_body).logs or []
+        response = GorushResponse.model_validate_json(response_body)
     except ValidationError:
         raise ServiceUnavailableError("push gateway response is not gorush JSON") from None
-    for log in logs:
+    if response.counts == 0:
+        raise ServiceUnavailableError("push gateway has the token's platform disabled")
+    for log in response.logs or []:
         if log.type != "failed-push":
             continue
         if any(marker in log.error for marker in INVALID_TOKEN_ERRORS):

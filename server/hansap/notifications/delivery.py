@@ -72,6 +72,10 @@ async def send_push(sender: PushSender, push: Push) -> Outcome:
         return Outcome.INVALID_TOKEN
     except ServiceUnavailableError:
         return Outcome.FAILED
+    except Exception:
+        # Raising would leave the whole batch leased, and its sent pushes would be sent again.
+        logger.exception("push_sender_failed", delivery_id=push.delivery_id)
+        return Outcome.FAILED
     return Outcome.SENT
 
 

@@ -19,8 +19,8 @@ from hansap.notifications.rendering import (
     get_recipient_role,
     render_notification,
 )
-from hansap.orders.enums import UNASSIGNED_STATES
-from hansap.orders.models import Order, has_state
+from hansap.orders.models import Order
+from hansap.orders.visibility import is_open_to_operators
 from hansap.runtime import Transaction
 from hansap.users.models import User
 
@@ -38,7 +38,6 @@ class Push:
     data: dict[str, str]
 
 
-is_order_open = has_state(*UNASSIGNED_STATES) & (Order.starts_at > bindparam("now"))
 is_message_unread = Message.id.is_not(None) & exists().where(
     ThreadMember.thread_id == OutboxEvent.thread_id,
     ThreadMember.user_id == PushDelivery.user_id,
@@ -73,7 +72,7 @@ SELECT_RELEVANT_PUSHES = (
     .where(
         PushDelivery.id == any_(bindparam("delivery_ids", type_=ARRAY(BigInteger))),
         PushDelivery.attempt_count <= MAX_ATTEMPT_COUNT,
-        ~PushDelivery.is_broadcast | is_order_open,
+        ~PushDelivery.is_broadcast | is_open_to_operators(bindparam("now")),
         OutboxEvent.message_id.is_(None) | is_message_unread,
         ~OutboxEvent.is_hidden_from(PushDelivery.user_id),
     )

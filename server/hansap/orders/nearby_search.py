@@ -9,11 +9,16 @@ from sqlalchemy import ColumnElement, Float, Integer, Select, bindparam, select,
 from hansap.bids.models import Bid, BidState
 from hansap.distance import is_within_dispatch_radius, measure_distance_m, round_to_km
 from hansap.operators.profile import check_has_yard
-from hansap.orders.enums import UNASSIGNED_STATES, OrderType
+from hansap.orders.enums import OrderType
 from hansap.orders.inputs import NearbyQuery
-from hansap.orders.models import Order, has_state
+from hansap.orders.models import Order
 from hansap.orders.schemas import NearbyOrder, OrderSummary
-from hansap.orders.visibility import IS_NATIONWIDE, is_eligible_operator, select_yard_point
+from hansap.orders.visibility import (
+    IS_NATIONWIDE,
+    is_eligible_operator,
+    is_open_to_operators,
+    select_yard_point,
+)
 from hansap.pagination import NUMBER_CURSOR, Page
 from hansap.runtime import Transaction
 from hansap.tables import inline_enum
@@ -42,9 +47,7 @@ def select_branch(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
         )
         .where(
             *conditions,
-            has_state(*UNASSIGNED_STATES),
-            Order.starts_at > now,
-            Order.bidding_ends_at.is_(None) | (Order.bidding_ends_at > now),
+            is_open_to_operators(now),
             is_eligible_operator(operator_id),
             tuple_(distance_m, Order.id) > previous_key,
         )
