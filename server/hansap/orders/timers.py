@@ -4,7 +4,8 @@ from collections.abc import Awaitable, Callable
 from datetime import datetime
 
 import structlog
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import aliased
 
 from hansap.orders.closing import close_as_completed, close_as_expired
 from hansap.orders.enums import ACTIVE_STATES, UNASSIGNED_STATES, UNDERWAY_STATES, OrderState
@@ -13,7 +14,7 @@ from hansap.orders.reminders import send_reminder
 from hansap.orders.updates import announce_order_update
 from hansap.orders.view import lock_order
 from hansap.runtime import Runtime, Transaction
-from hansap.strikes.models import is_report_due
+from hansap.strikes.models import NoShowReport, is_report_due
 
 logger = structlog.get_logger()
 
@@ -50,11 +51,18 @@ def is_start_due(now: datetime) -> ColumnElement[bool]:
 
 
 def is_completion_due(now: datetime) -> ColumnElement[bool]:
-    """A no-show report that is due comes first, however late the worker is."""
+    """A due no-show report on the order or a linked one comes first, however late the worker is."""
+    reported = aliased(Order)
+    has_due_report = exists().where(
+        is_report_due(now),
+        NoShowReport.order_id == reported.id,
+        func.coalesce(reported.original_order_id, reported.id)
+        == func.coalesce(Order.original_order_id, Order.id),
+    )
     return (
         has_state(*UNDERWAY_STATES)
         & (Order.work_ends_at <= now - AUTO_COMPLETION_DELAY)
-        & ~Order.no_show_report.has(is_report_due(now))
+        & ~has_due_report
     )
 
 
