@@ -2,10 +2,32 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, HttpUrl, PositiveInt, RedisDsn, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    Field,
+    HttpUrl,
+    PositiveInt,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+def check_database_url(url: str) -> str:
+    try:
+        make_url(url)
+    except ArgumentError:
+        # The parser's own message can quote the password.
+        raise ValueError("expected postgresql://user:password@host:5432/database") from None
+    return url
+
+
+DatabaseUrl = Annotated[
+    str, Field(pattern=r"^postgres(ql)?://", repr=False), AfterValidator(check_database_url)
+]
 Secret = Annotated[SecretStr, Field(min_length=32)]
 SmtpSecurity = Literal["tls", "starttls", "none"]
 
