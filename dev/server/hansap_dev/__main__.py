@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from contextlib import suppress
+from datetime import UTC, datetime
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -51,7 +52,7 @@ def print_banner(settings: DevelopmentSettings) -> None:
 
 async def serve(settings: DevelopmentSettings) -> None:
     if settings.seed_data:
-        await seed_database(settings)
+        await seed_database(settings, datetime.now(UTC))
     app = create_development_app(settings)
     print_banner(settings)
     async with run_background_work(app.state.runtime):

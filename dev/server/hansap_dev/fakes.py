@@ -93,8 +93,10 @@ class FakeReceiptVerifier(FakeService):
         if receipt in self.refunded_receipts:
             return None
         match receipt.split(":"):
-            case ["sandbox", "lite" | "vip" as tier, purchase_timestamp, subscription_id]:
-                purchased_at = datetime.fromtimestamp(int(purchase_timestamp), UTC)
+            case ["sandbox", "lite" | "vip" as tier, timestamp, subscription_id] if (
+                timestamp.isdecimal()
+            ):
+                purchased_at = datetime.fromtimestamp(int(timestamp), UTC)
                 period_count = 1 + self.renewal_counts.get(receipt, 0)
                 expires_at = purchased_at + SUBSCRIPTION_PERIOD * period_count
                 return VerifiedReceipt(subscription_id, tier, expires_at)

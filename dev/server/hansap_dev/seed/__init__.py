@@ -1,6 +1,6 @@
 """Seed data. It is written through the real services, so it obeys every rule."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 
 import structlog
 from sqlalchemy import exists, select
@@ -18,9 +18,8 @@ from hansap_dev.seed.seeder import Seeder
 logger = structlog.get_logger()
 
 
-async def seed_database(settings: Settings) -> None:
+async def seed_database(settings: Settings, now: datetime) -> None:
     """Seed the history of an empty database, and fresh orders whenever none is open."""
-    now = datetime.now(UTC)
     seeder = Seeder(settings, now)
     await run_due_jobs(seeder.runtime)
     async with seeder.runtime.begin_transaction() as transaction:
