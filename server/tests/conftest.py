@@ -1,51 +1,102 @@
 import os
+import time
 
 import httpx2
 import pytest
 from sqlalchemy import text
+from structlog.testing import capture_logs
 
 from hansap.app import create_app
-from hansap.database import migrate_database
 from hansap.migrations.metadata import metadata
 from hansap_dev.clocks import ManualClock
-from hansap_dev.databases import create_database_if_missing, drop_database, replace_database_name
 from hansap_dev.fakes import Fakes
-from hansap_dev.settings import DevelopmentSettings
-from tests.support.marketplace import START_TIME, Marketplace
+from tests.support.databases import build_settings, open_test_database
+from tests.support.marketplace import Marketplace
+from tests.support.sockets import SocketFactory, serve_app
+from tests.support.times import START_TIME
 
 DELETE_ALL_ROWS = "; ".join(f"DELETE FROM {table}" for table in reversed(metadata.sorted_tables))
+# The server logs these and carries on, so a test would otherwise pass over them.
+FAILURE_EVENTS = ("unhandled_error", "database_unavailable", "due_order_failed")
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    """A migrated database of this test process, on the server that DATABASE_URL names."""
-    url = replace_database_name(DevelopmentSettings().database_url, f"hansap_test_{os.getpid()}")
-    create_database_if_missing(url)
-    migrate_database(url)
-    yield url
-    drop_database(url)
+    with open_test_database(f"hansap_test_{os.getpid()}") as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
 async def shared_app(database_url):
     """Built once, because assembling the routes takes longer than most tests."""
-    settings = DevelopmentSettings(database_url=database_url, redis_url=None)
-    app = create_app(settings, Fakes().build_adapters(ManualClock(START_TIME)))
+    app = create_app(build_settings(database_url), Fakes().build_adapters(ManualClock(START_TIME)))
     async with app.router.lifespan_context(app):
         yield app
 
 
+@pytest.fixture(scope="session")
+async def http_client(shared_app):
+    transport = httpx2.ASGITransport(shared_app)
+    async with httpx2.AsyncClient(transport=transport, base_url="http://hansap") as http_client:
+        yield http_client
+
+
 @pytest.fixture
-async def market(shared_app, database_url):
+def logs():
+    with capture_logs() as entries:
+        yield entries
+    failures = [entry for entry in entries if entry["event"] in FAILURE_EVENTS]
+    assert failures == []
+
+
+@pytest.fixture
+async def market(shared_app, http_client, database_url, logs):
     """An empty marketplace with new fakes, at START_TIME."""
     runtime = shared_app.state.runtime
     clock, fakes = runtime.adapters.clock, Fakes()
     clock.now = START_TIME
     runtime.adapters = fakes.build_adapters(clock)
-    runtime.settings = DevelopmentSettings(database_url=database_url, redis_url=None)
+    runtime.settings = build_settings(database_url)
     async with runtime.engine.begin() as connection:
         await connection.execute(text(DELETE_ALL_ROWS))
+    return Marketplace(runtime, http_client, clock, fakes)
 
-    transport = httpx2.ASGITransport(shared_app)
-    async with httpx2.AsyncClient(transport=transport, base_url="http://hansap") as http_client:
-        yield Marketplace(shared_app, http_client, clock, fakes)
+
+@pytest.fixture
+async def client(market):
+    return await market.create_client()
+
+
+@pytest.fixture
+async def operator(market):
+    """On the Free plan, 10 km from the site."""
+    return await market.create_operator()
+
+
+@pytest.fixture(scope="session")
+async def server_url(shared_app):
+    async with serve_app(shared_app) as url:
+        yield url
+
+
+@pytest.fixture
+async def sockets(market, server_url):
+    factory = SocketFactory(market, server_url)
+    yield factory
+    await factory.close_sockets()
+
+
+@pytest.fixture(params=["UTC", "America/Los_Angeles", "Pacific/Kiritimati"])
+async def time_zone(request, shared_app):
+    """Put the process and its database sessions in a zone behind Korea, and in one ahead of it."""
+    engine = shared_app.state.runtime.engine
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("TZ", request.param)
+        monkeypatch.setenv("PGTZ", request.param)
+        time.tzset()
+        await engine.dispose()
+        async with engine.connect() as connection:
+            assert await connection.scalar(text("SHOW TIME ZONE")) == request.param
+        yield request.param
+    time.tzset()
+    await engine.dispose()

@@ -1,34 +1,116 @@
-from tests.support.marketplace import get_error, get_json
+import pytest
+
+from tests.support.responses import get_error, get_json
+from tests.support.times import SECOND, get_start
 
 
-async def test_first_accept_assigns_the_order_at_its_price(market):
-    client, operator = await market.create_client(), await market.create_operator()
+async def test_first_accept_assigns_the_order_at_its_price(market, client, operator):
     order = await market.post_order(client)
 
-    accepted = get_json(await operator.post(f"/orders/{order['id']}/accept"))
+    accepted = get_json(await operator.accept_order(order))
 
     assert accepted["state"] == "assigned"
     assert accepted["assignedOperatorId"] == operator.id
     assert accepted["agreedPriceKrw"] == 400_000
 
 
-async def test_second_operator_gets_already_taken(market):
-    client = await market.create_client()
-    winner, loser = await market.create_operator(), await market.create_operator()
-    order = await market.post_order(client)
-    await winner.post(f"/orders/{order['id']}/accept")
+async def test_second_operator_gets_already_taken(market, client, operator):
+    job = await market.create_job(client, await market.create_operator())
 
-    response = await loser.post(f"/orders/{order['id']}/accept")
-
-    assert get_error(response) == (409, "order_already_taken")
+    assert get_error(await operator.accept_order(job)) == (409, "order_already_taken")
 
 
-async def test_accept_sends_a_dispatch_push_to_the_client(market):
-    client, operator = await market.create_client(), await market.create_operator()
-    order = await market.post_order(client)
-
-    await operator.post(f"/orders/{order['id']}/accept")
+async def test_accept_sends_a_dispatch_push_to_the_client(market, client, operator):
+    job = await market.create_job(client, operator)
 
     [push] = await market.get_pushes(client)
+
     assert push.data["kind"] == "order_accepted"
-    assert push.data["orderId"] == order["id"]
+    assert push.data["orderId"] == job["id"]
+
+
+async def test_winners_repeated_accept_succeeds_without_a_second_dispatch(market, client, operator):
+    job = await market.create_job(client, operator)
+
+    assert get_json(await operator.accept_order(job)) == job
+    assert await market.count_pushes(client, "order_accepted") == 1
+
+
+@pytest.mark.parametrize(
+    ("distance_km", "expected"), [(29.99, (200, None)), (30.01, (404, "order_not_found"))]
+)
+async def test_accept_checks_the_30_km_radius(market, client, distance_km, expected):
+    operator = await market.create_operator(distance_km=distance_km)
+
+    assert get_error(await operator.accept_order(await market.post_order(client))) == expected
+
+
+async def test_accept_needs_a_yard(market, client):
+    user = await market.create_client()
+    await user.update_account(activeRole="operator")
+
+    response = await user.accept_order(await market.post_order(client))
+
+    assert get_error(response) == (403, "yard_required")
+
+
+async def test_poster_cannot_accept_their_own_order(market, operator):
+    response = await operator.accept_order(await market.post_order(operator))
+
+    assert get_error(response) == (403, "own_order")
+
+
+@pytest.mark.parametrize("order_type", ["urgent", "monthly"])
+async def test_order_that_takes_bids_cannot_be_accepted(market, client, operator, order_type):
+    response = await operator.accept_order(await market.post_order(client, order_type))
+
+    assert get_error(response) == (409, "invalid_order_state")
+
+
+async def test_cancelled_order_cannot_be_accepted(market, client, operator):
+    order = await market.post_order(client)
+    await client.cancel_order(order)
+
+    assert get_error(await operator.accept_order(order)) == (409, "order_closed")
+
+
+@pytest.mark.parametrize(
+    ("offset", "expected"), [(-SECOND, (200, None)), (0 * SECOND, (409, "order_closed"))]
+)
+async def test_accept_is_refused_from_the_start_without_the_worker(
+    market, client, operator, offset, expected
+):
+    order = await market.post_order(client)
+    market.clock.now = get_start(order) + offset
+
+    assert get_error(await operator.accept_order(order)) == expected
+
+
+async def test_missing_equipment_is_a_warning_and_no_refusal(market, client, operator):
+    await operator.add_equipment(bucketClass="0.6")
+    order = await market.post_order(client, bucketClass="0.3")
+
+    assert (await operator.load_order(order))["warnings"] == ["missing_equipment"]
+    assert (await operator.accept_order(order)).status_code == 200
+
+
+async def test_breaker_attachment_counts_as_the_breaker_class(market, client, operator):
+    await operator.add_equipment(bucketClass="0.6", attachments=["breaker"])
+
+    order = await market.post_order(client, bucketClass="breaker")
+
+    assert (await operator.load_order(order))["warnings"] == []
+
+
+@pytest.mark.parametrize(
+    ("start_time", "expected_warnings"), [("15:59", ["overlapping_job"]), ("16:00", [])]
+)
+async def test_overlapping_job_is_a_warning_and_no_refusal(
+    market, client, operator, start_time, expected_warnings
+):
+    await operator.add_equipment()
+    await market.create_job(client, operator, startTime="07:00")
+    order = await market.post_order(client, startTime=start_time)
+
+    assert (await operator.load_order(order))["warnings"] == expected_warnings
+    assert (await operator.accept_order(order)).status_code == 200
