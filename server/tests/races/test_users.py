@@ -1,0 +1,89 @@
+"""Two requests that wait for the same user."""
+
+from tests.support.races import race_for_order, race_for_user
+from tests.support.responses import get_error, get_json
+from tests.support.times import DAY
+
+
+async def test_two_concurrent_cancellations_trigger_the_restriction(market, client, operator):
+    await market.record_cancel_strikes(client, 1)
+    jobs = [await market.create_job(client, operator) for _ in range(2)]
+
+    await race_for_user(market, client, *map(client.cancel_order, jobs))
+
+    assert await client.load_restriction_end() == market.clock.now + 7 * DAY
+
+
+async def test_concurrent_posts_with_one_key_create_one_order(market, client):
+    body, headers = market.build_order_input(), {"Idempotency-Key": "key-1"}
+    requests = [client.post("/orders", body, headers=headers) for _ in range(2)]
+
+    first, second = await race_for_user(market, client, *requests)
+
+    assert get_json(first, 201)["id"] == get_json(second, 201)["id"]
+    assert await market.count_rows("orders") == 1
+
+
+async def test_bid_ahead_of_a_block_is_withdrawn(market, client, operator):
+    order = await market.post_order(client, "urgent")
+
+    await race_for_user(market, operator, operator.submit_bid(order), client.block_user(operator))
+
+    assert await market.execute_sql("SELECT state FROM bids") == [("withdrawn",)]
+
+
+async def test_choice_behind_a_block_is_refused(market, client, operator):
+    bid = await market.place_bid(operator, await market.post_order(client, "urgent"))
+
+    _, response = await race_for_user(
+        market, operator, operator.block_user(client), client.choose_bid(bid)
+    )
+
+    assert get_error(response) == (409, "bid_changed")
+
+
+async def test_bid_behind_a_block_is_refused(market, client, operator):
+    order = await market.post_order(client, "urgent")
+
+    _, response = await race_for_user(
+        market, operator, client.block_user(operator), operator.submit_bid(order)
+    )
+
+    assert get_error(response) == (404, "order_not_found")
+
+
+async def test_bid_concurrent_with_a_restriction_does_not_stay_active(market, client, operator):
+    await market.record_cancel_strikes(operator, 2, as_operator=True)
+    job = await market.create_job(client, operator)
+    order = await market.post_order(client, "urgent")
+
+    await race_for_user(market, operator, operator.cancel_order(job), operator.submit_bid(order))
+
+    assert await client.load_bids(order) == []
+
+
+async def test_accept_during_the_accounts_deletion_is_refused(market, client, operator):
+    order = await market.post_order(client)
+    # The deletion waits for this order while it holds the operator's row.
+    past_order = get_json(await operator.cancel_order(await market.post_order(operator)))
+
+    responses = await race_for_order(
+        market, past_order, operator.delete("/me"), operator.accept_order(order)
+    )
+
+    assert [response.status_code for response in responses] == [204, 401]
+    assert await client.load_state(order) == "open"
+
+
+async def test_order_posted_ahead_of_a_deletion_is_cancelled(market, client):
+    await race_for_user(market, client, market.submit_order(client), client.delete("/me"))
+
+    assert await market.execute_sql("SELECT state FROM orders") == [("cancelled",)]
+
+
+async def test_users_who_block_each_other_at_once_both_succeed(market, client, operator):
+    responses = await race_for_user(
+        market, client, client.block_user(operator), operator.block_user(client)
+    )
+
+    assert [response.status_code for response in responses] == [201, 201]

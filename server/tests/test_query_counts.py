@@ -1,0 +1,55 @@
+"""A list runs the same number of statements, however many rows it has."""
+
+from sqlalchemy import event
+
+
+async def count_statements(market, user, path, expected_row_count):
+    statements = []
+
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
+
+    engine = market.runtime.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        items = await user.load_items(path)
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)
+    assert len(items) == expected_row_count
+    assert statements != []
+    return len(statements)
+
+
+async def add_rated_job(market, client, operator):
+    job = await market.create_completed_job(client, operator)
+    await client.rate_order(job, tags=["on_time"])
+    await operator.rate_order(job)
+    await market.send_message(operator, job)
+
+
+async def test_bid_list(market, client):
+    order = await market.post_order(client, "monthly", workDate=market.get_date(20))
+    path = f"/orders/{order['id']}/bids"
+    operators = await market.create_operators(5)
+    for operator in operators:
+        await operator.add_equipment()
+    await add_rated_job(market, client, operators[0])
+    await add_rated_job(market, client, operators[1])
+    await market.place_bid(operators[0], order)
+    count_for_one_bid = await count_statements(market, client, path, 1)
+
+    for operator in operators[1:]:
+        await market.place_bid(operator, order)
+
+    assert await count_statements(market, client, path, 5) == count_for_one_bid
+
+
+async def test_history_page_and_chat_list(market, client):
+    paths = ("/me/work-history", "/me/orders", "/threads")
+    await add_rated_job(market, client, await market.create_operator())
+    counts_for_one_job = [await count_statements(market, client, path, 1) for path in paths]
+
+    for operator in await market.create_operators(3):
+        await add_rated_job(market, client, operator)
+
+    assert [await count_statements(market, client, path, 4) for path in paths] == counts_for_one_job
