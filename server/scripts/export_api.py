@@ -8,7 +8,7 @@ from hansap.app import create_api
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
-LIMITS_PATH = SERVER_DIRECTORY.parent / "mobile/src/api/limits.json"
+LIMITS_PATH = SERVER_DIRECTORY.parent / "mobile/src/config/limits.json"
 
 
 def write_json(path: Path, content: object) -> None:
