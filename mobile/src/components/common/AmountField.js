@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+import { formatNumber, formatSpokenWon, parseWholeNumber } from '@/src/utils/formatNumbers'
+import { joinParts } from '@/src/utils/formatOrders'
+import { getAmountRange } from '@/src/utils/validation'
+import { Stepper } from './Stepper'
+import { TextField } from './TextField'
+
+const DAILY_STEP_KRW = 50_000
+const MONTHLY_STEP_KRW = 500_000
+
+/** An amount in won for an order of `orderType`, or null while the field is empty. */
+export function AmountField({ orderType, value, onChange, ...props }) {
+  const { t } = useTranslation()
+  const { minimum, maximum } = getAmountRange(orderType)
+  const step = orderType === 'monthly' ? MONTHLY_STEP_KRW : DAILY_STEP_KRW
+
+  function stepAmount(direction) {
+    onChange(Math.min(Math.max((value ?? 0) + direction * step, minimum), maximum))
+  }
+
+  return (
+    <TextField
+      variant="title"
+      inputMode="numeric"
+      placeholder="0"
+      value={value === null ? '' : formatNumber(value)}
+      onChange={(text) => onChange(parseWholeNumber(text))}
+      hint={joinParts([value && formatSpokenWon(value), t('order.vatExcluded')])}
+      trailing={
+        <Stepper
+          decreaseLabel={t('common.decreaseBy', { step: formatSpokenWon(step) })}
+          increaseLabel={t('common.increaseBy', { step: formatSpokenWon(step) })}
+          onStep={stepAmount}
+        />
+      }
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,16 @@
+import { Pressable, StyleSheet } from 'react-native'
+
+/** A button that shows that it is pressed. */
+export function Tappable({ style, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+})
