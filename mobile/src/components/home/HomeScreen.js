@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next'
+import { getPostedOrdersQuery } from '@/src/api/orders'
+import { PushPermissionBanner, RestrictionBanner } from '@/src/components/account/AccountBanners'
+import { EmptyState } from '@/src/components/common/EmptyState'
+import { Excavator } from '@/src/components/common/Excavator'
+import { layoutStyles, Row } from '@/src/components/common/Layout'
+import { Screen } from '@/src/components/common/Screen'
+import { TabHeader } from '@/src/components/common/TabHeader'
+import { Text } from '@/src/components/common/Text'
+import { GroupedOrderList, useActiveThenPastOrders } from '@/src/components/orders/GroupedOrderList'
+import { PostOrderButton } from '@/src/components/posting/PostOrderButton'
+import limits from '@/src/config/limits.json'
+import { colors } from '@/src/config/theme'
+import { useAccount } from '@/src/hooks/useAccount'
+import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
+
+export function HomeScreen() {
+  const { t } = useTranslation()
+  const { restrictedUntil } = useAccount()
+  const isCompactScreen = useIsCompactScreen()
+  const query = useActiveThenPastOrders((phase) =>
+    getPostedOrdersQuery({ phase, posterRole: 'client' }),
+  )
+
+  const header = (
+    <TabHeader>
+      {!isCompactScreen && (
+        <Row>
+          <Text variant="title" color={colors.textOnHeader} style={layoutStyles.flexible}>
+            {t('home.headline')}
+          </Text>
+          <Excavator width={112} isOnHeader />
+        </Row>
+      )}
+      <PostOrderButton />
+    </TabHeader>
+  )
+
+  return (
+    <Screen isTab header={header} query={query}>
+      <GroupedOrderList
+        query={query}
+        canRepeat={!restrictedUntil}
+        header={
+          <>
+            <RestrictionBanner />
+            <PushPermissionBanner />
+          </>
+        }
+        empty={
+          <EmptyState
+            title={t('home.emptyTitle')}
+            text={t('home.emptyText', { radius: limits.DISPATCH_RADIUS_KM })}
+          />
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { handOverJob } from '@/src/api/orders'
+import { AmountField } from '@/src/components/common/AmountField'
+import { Banner } from '@/src/components/common/Banner'
+import { ActionSheet } from '@/src/components/common/Sheet'
+import { Text } from '@/src/components/common/Text'
+import { OrderSummary } from '@/src/components/orders/OrderSummary'
+import { PaymentTermField } from '@/src/components/posting/PaymentTermField'
+import { useSheetAction } from '@/src/hooks/useAction'
+import { useForm } from '@/src/hooks/useForm'
+import { validateAmount } from '@/src/utils/validation'
+
+export function HandoverSheet({ order, onClose }) {
+  const { t } = useTranslation()
+  const takesBids = order.type === 'monthly'
+  const { values, getFieldProps, handleSubmit } = useForm(
+    { priceKrw: takesBids ? null : order.agreedPriceKrw, paymentTerm: order.paymentTerm },
+    ({ priceKrw }) => ({ priceKrw: takesBids ? undefined : validateAmount(priceKrw, 'general') }),
+  )
+
+  async function postAndShowHandover() {
+    const handover = await handOverJob(order.id, values)
+    router.push(`/orders/${handover.id}`)
+  }
+  const handingOver = useSheetAction(postAndShowHandover, t('handover.done'), onClose)
+
+  return (
+    <ActionSheet
+      title={t('handover.open')}
+      confirmLabel={t('handover.confirm')}
+      action={handingOver}
+      onConfirm={handleSubmit(handingOver.run)}
+      onClose={onClose}
+    >
+      <OrderSummary order={order} />
+      <Banner text={t('handover.terms')} />
+      {takesBids ? (
+        <Text>{t('handover.takesBids')}</Text>
+      ) : (
+        <AmountField
+          label={t('handover.price')}
+          orderType="general"
+          {...getFieldProps('priceKrw')}
+        />
+      )}
+      <PaymentTermField {...getFieldProps('paymentTerm')} />
+    </ActionSheet>
+  )
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+import { RestrictionBanner } from '@/src/components/account/AccountBanners'
+import { OwnBidCard } from '@/src/components/bids/OwnBidCard'
+import { Card } from '@/src/components/common/Card'
+import { Heading, Text } from '@/src/components/common/Text'
+import { OrderRatingsCard } from '@/src/components/ratings/OrderRatingsCard'
+import { UNASSIGNED_STATES } from '@/src/constants/orders'
+import { ActionRows } from './ActionRows'
+import { CounterpartCard } from './CounterpartCard'
+import { HandoverCard } from './HandoverCard'
+import { CancellationBanner, NoShowBanner, ReachBanner } from './OrderBanners'
+import { SiteCard } from './SiteCard'
+
+/** The body of Order detail, most urgent first. */
+export function OrderCards({ order, viewer, openSheet }) {
+  const { t } = useTranslation()
+  const isVisitor = viewer === 'visitor'
+  const isUnassigned = UNASSIGNED_STATES.includes(order.state)
+  return (
+    <>
+      {isVisitor && isUnassigned && <RestrictionBanner />}
+      {viewer === 'poster' && isUnassigned && <ReachBanner order={order} />}
+      {order.noShowReport && <NoShowBanner report={order.noShowReport} viewer={viewer} />}
+      {order.state === 'cancelled' && order.cancelledBy && <CancellationBanner order={order} />}
+      {isVisitor && order.ownBid && <OwnBidCard order={order} />}
+      {order.handover && <HandoverCard handover={order.handover} viewer={viewer} />}
+      {order.counterpart && <CounterpartCard order={order} />}
+      {order.state === 'completed' && !isVisitor && <OrderRatingsCard order={order} />}
+      <SiteCard order={order} />
+      {order.description !== '' && (
+        <Card>
+          <Heading variant="strong">{t('order.description')}</Heading>
+          <Text selectable>{order.description}</Text>
+        </Card>
+      )}
+      {isVisitor && <CounterpartCard order={order} />}
+      <ActionRows order={order} viewer={viewer} openSheet={openSheet} />
+    </>
+  )
+}

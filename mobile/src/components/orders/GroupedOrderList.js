@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { PagedList } from '@/src/components/common/PagedList'
+import { SectionTitle } from '@/src/components/common/SectionTitle'
+import { usePagedScreenQuery } from '@/src/hooks/useScreenQuery'
+import { flattenPages } from '@/src/utils/collections'
+import { OrderCard } from './OrderCard'
+
+const STATES_BY_GROUP = {
+  working: ['in_progress'],
+  searching: ['open', 'bidding'],
+  assigned: ['assigned'],
+  past: ['completed', 'cancelled', 'expired'],
+}
+
+/** The active orders and then the past ones, as one infinite query. */
+export function useActiveThenPastOrders(getQuery) {
+  const active = usePagedScreenQuery(getQuery('active'))
+  const past = usePagedScreenQuery(getQuery('past'))
+  const pagingQuery = active.hasNextPage ? active : past
+  const pastPages = active.hasNextPage ? [] : (past.data?.pages ?? [])
+  return {
+    ...pagingQuery,
+    data: active.data && { pages: [...pastPages, ...active.data.pages] },
+    dataUpdatedAt: active.dataUpdatedAt,
+    error: active.error,
+    isFetching: active.isFetching,
+    isRefetchError: active.isRefetchError || past.isError,
+    refetch: () => Promise.all([active.refetch(), past.refetch()]),
+  }
+}
+
+/** The orders of each group after a title row. `hasMore` hides counts that may be incomplete. */
+function buildRows(orders, hasMore) {
+  return Object.entries(STATES_BY_GROUP).flatMap(([group, states]) => {
+    const groupOrders = orders.filter((order) => states.includes(order.state))
+    if (groupOrders.length === 0) return []
+    const isComplete = !hasMore || (group !== 'past' && orders.some((order) => order.closedAt))
+    return [{ id: group, group, count: isComplete ? groupOrders.length : 0 }, ...groupOrders]
+  })
+}
+
+export function GroupedOrderList({
+  query,
+  orders = flattenPages(query.data),
+  canRepeat,
+  ...listProps
+}) {
+  const { t } = useTranslation()
+
+  function renderRow({ item }) {
+    if (item.group)
+      return <SectionTitle title={t(`order.groups.${item.group}`)} count={item.count} />
+    return <OrderCard order={item} canRepeat={canRepeat} />
+  }
+
+  return (
+    <PagedList
+      query={query}
+      items={buildRows(orders, query.hasNextPage)}
+      getItemType={(item) => (item.group ? 'title' : 'order')}
+      renderItem={renderRow}
+      {...listProps}
+    />
+  )
+}

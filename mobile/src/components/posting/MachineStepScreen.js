@@ -1,0 +1,78 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AmountField } from '@/src/components/common/AmountField'
+import { Button } from '@/src/components/common/Button'
+import { Field } from '@/src/components/common/Field'
+import { Column } from '@/src/components/common/Layout'
+import { ListRow, RowGroup } from '@/src/components/common/ListRow'
+import { FormBody } from '@/src/components/common/Screen'
+import { Heading } from '@/src/components/common/Text'
+import { BucketClassOptions } from '@/src/components/machines/BucketClassOptions'
+import { MachineGuideSheet } from '@/src/components/machines/MachineGuideSheet'
+import { AttachmentsField, UndercarriageField } from '@/src/components/machines/MachineOptionFields'
+import { updateDraft } from '@/src/stores/draftStore'
+import { validateMachineStep } from '@/src/utils/orderValidation'
+import { FormErrorSummary } from './FormErrorSummary'
+import { PaymentTermField } from './PaymentTermField'
+import { PostStepScreen } from './PostStepScreen'
+import { PriceGuide } from './PriceGuide'
+import { STEP_ROUTES } from './startPosting'
+import { useDraftForm } from './useDraftForm'
+
+export function MachineStepScreen() {
+  const { t } = useTranslation()
+  const { draft, errors, getFieldProps, handleSubmit } = useDraftForm(validateMachineStep)
+  const [isGuideOpen, setIsGuideOpen] = useState(false)
+
+  function applyRecommendation({ bucketClass, attachments }) {
+    updateDraft({ bucketClass, attachments: [...new Set([...draft.attachments, ...attachments])] })
+    setIsGuideOpen(false)
+  }
+
+  const footer = (
+    <>
+      <FormErrorSummary errors={errors} />
+      <Button
+        label={t('common.next')}
+        onPress={handleSubmit(() => router.push(STEP_ROUTES.schedule))}
+      />
+    </>
+  )
+
+  return (
+    <PostStepScreen step="machine" footer={footer}>
+      <FormBody>
+        <Column gap="md">
+          <Heading variant="title">{t('post.machineQuestion')}</Heading>
+          <Field error={errors.bucketClass}>
+            <BucketClassOptions {...getFieldProps('bucketClass')} />
+          </Field>
+          <RowGroup>
+            <ListRow
+              icon="help-circle-outline"
+              title={t('guide.title')}
+              onPress={() => setIsGuideOpen(true)}
+            />
+          </RowGroup>
+        </Column>
+        {draft.type === 'general' && (
+          <Column gap="sm">
+            <AmountField
+              label={t('post.fields.priceKrw')}
+              orderType={draft.type}
+              {...getFieldProps('priceKrw')}
+            />
+            {draft.bucketClass && <PriceGuide bucketClass={draft.bucketClass} />}
+          </Column>
+        )}
+        <UndercarriageField {...getFieldProps('undercarriage')} />
+        <AttachmentsField {...getFieldProps('attachments')} />
+        <PaymentTermField {...getFieldProps('paymentTerm')} />
+      </FormBody>
+      {isGuideOpen && (
+        <MachineGuideSheet onChoose={applyRecommendation} onClose={() => setIsGuideOpen(false)} />
+      )}
+    </PostStepScreen>
+  )
+}
