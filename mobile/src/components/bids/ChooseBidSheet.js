@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { chooseBid } from '@/src/api/bids'
+import { ActionSheet } from '@/src/components/common/Sheet'
+import { MutedText } from '@/src/components/common/Text'
+import { OrderSummary } from '@/src/components/orders/OrderSummary'
+import { useSheetAction } from '@/src/hooks/useAction'
+import { formatUserName } from '@/src/utils/formatOrders'
+
+/** `bid` is the bid as the poster saw it; the server refuses the choice if it has changed. */
+export function ChooseBidSheet({ order, bid, onClose }) {
+  const { t } = useTranslation()
+  const choosing = useSheetAction(
+    () => chooseBid(order.id, { bidId: bid.id, amountKrw: bid.amountKrw }),
+    t('bids.chosen'),
+    onClose,
+  )
+  return (
+    <ActionSheet
+      title={t('bids.chooseTitle', { name: formatUserName(bid.operator) })}
+      confirmLabel={t('bids.confirmChoice')}
+      action={choosing}
+      onClose={onClose}
+    >
+      <OrderSummary order={order} priceKrw={bid.amountKrw} />
+      <MutedText>{t('cancel.strikeRule')}</MutedText>
+    </ActionSheet>
+  )
+}
