@@ -1,0 +1,1 @@
+export { ClientHistoryScreen as default } from '@/src/components/history/HistoryScreens'

@@ -1,0 +1,1 @@
+export { EditEquipmentScreen as default } from '@/src/components/operator/EquipmentScreen'

@@ -1,0 +1,1 @@
+export { OperatorHistoryScreen as default } from '@/src/components/history/HistoryScreens'

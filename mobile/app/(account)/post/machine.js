@@ -1,0 +1,1 @@
+export { MachineStepScreen as default } from '@/src/components/posting/MachineStepScreen'

@@ -1,0 +1,1 @@
+export { ScheduleStepScreen as default } from '@/src/components/posting/ScheduleStepScreen'

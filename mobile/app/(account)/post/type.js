@@ -1,0 +1,1 @@
+export { TypeStepScreen as default } from '@/src/components/posting/TypeStepScreen'

@@ -1,0 +1,70 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { TextButton } from '@/src/components/common/Button'
+import { Row } from '@/src/components/common/Layout'
+import { MutedText, Text } from '@/src/components/common/Text'
+import { colors, spacing } from '@/src/config/theme'
+import { formatDate, formatInstant } from '@/src/utils/formatDates'
+
+function Bubble({ text, isOwn, caption }) {
+  return (
+    <View accessible style={[styles.line, isOwn && styles.ownLine]}>
+      <View style={[styles.bubble, isOwn && styles.ownBubble]}>
+        <Text selectable>{text}</Text>
+      </View>
+      <MutedText variant="caption">{caption}</MutedText>
+    </View>
+  )
+}
+
+export const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
+  return (
+    <Bubble text={message.text} isOwn={isOwn} caption={formatInstant(message.createdAt, 'time')} />
+  )
+})
+
+export function UnsentBubble({ message, canResend, onResend, onDiscard }) {
+  const { t } = useTranslation()
+  return (
+    <View>
+      <Bubble text={message.text} isOwn caption={t(`chat.statuses.${message.status}`)} />
+      {message.status === 'failed' && (
+        <Row gap="lg" style={styles.actions}>
+          <TextButton label={t('common.delete')} color={colors.textMuted} onPress={onDiscard} />
+          <TextButton
+            label={t('chat.resend')}
+            color={colors.danger}
+            isDisabled={!canResend}
+            onPress={onResend}
+          />
+        </Row>
+      )}
+    </View>
+  )
+}
+
+export function DaySeparator({ date }) {
+  return (
+    <MutedText variant="caption" isCentered style={styles.day}>
+      {formatDate(date, 'fullDate')}
+    </MutedText>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, paddingVertical: spacing.xs },
+  ownLine: { flexDirection: 'row-reverse' },
+  bubble: {
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  ownBubble: { borderColor: colors.accent, backgroundColor: colors.accent },
+  actions: { justifyContent: 'flex-end' },
+  day: { paddingVertical: spacing.md },
+})
