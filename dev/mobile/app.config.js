@@ -1,0 +1,8 @@
+const appConfig = require('../../mobile/app.config')
+
+module.exports = {
+  ...appConfig,
+  platforms: [...appConfig.platforms, 'web'],
+  web: { output: 'single', favicon: appConfig.icon },
+  extra: { ...appConfig.extra, apiPort: process.env.PORT ?? '8000' },
+}

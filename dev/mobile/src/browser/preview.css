@@ -1,0 +1,14 @@
+/* Make the browser lay out text and inputs as a phone does. */
+body {
+  word-break: keep-all;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* A phone's multi-line input starts one line high and grows with its text. */
+textarea {
+  field-sizing: content;
+}
