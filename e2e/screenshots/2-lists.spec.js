@@ -1,0 +1,130 @@
+import {
+  createAssignedJob,
+  LONG_NAME,
+  openAsClient,
+  openAsNewClient,
+  openAsNewOperator,
+  openAsOperator,
+  signInOperator,
+} from './arrangements'
+import { defineScreenshot, scrollToEnd } from './capture'
+import { pressButton } from '../support/phone'
+
+function chooseChip(key) {
+  return (page, t) => page.getByRole('radio', { name: t(key), exact: true }).click()
+}
+
+// Each list's route, whose account has data in it, and the request that it makes.
+const LISTS = {
+  home: ['/home', openAsClient, openAsNewClient, '/me/orders'],
+  history: ['/history', openAsClient, openAsNewClient, '/me/work-history'],
+  nearby: ['/nearby', openAsOperator, openAsNewOperator, '/orders/nearby'],
+  jobs: ['/jobs', openAsOperator, openAsNewOperator, '/me/jobs'],
+  earnings: ['/operator/history', openAsOperator, openAsNewOperator, '/me/work-history'],
+  'chat-list': ['/chat', openAsOperator, openAsNewClient, '/threads'],
+  notifications: ['/notifications', openAsClient, openAsNewClient, '/notifications'],
+}
+
+async function reloadWithoutCache(page, apiPath, handleRequest) {
+  await page.route(
+    (url) => url.pathname === apiPath && url.origin !== new URL(page.url()).origin,
+    handleRequest,
+  )
+  await page.addInitScript(() => localStorage.removeItem('hansap.cache'))
+  await page.reload()
+}
+
+for (const [name, [path, openWithData, openEmpty, apiPath]] of Object.entries(LISTS)) {
+  defineScreenshot(name, openWithData(path))
+  defineScreenshot(`${name}-empty`, openEmpty(path))
+  defineScreenshot(`${name}-offline`, openWithData(path), (page) => page.context().setOffline(true))
+  defineScreenshot(`${name}-loading`, openWithData(path), async (page, t) => {
+    await reloadWithoutCache(page, apiPath, () => {})
+    await page.getByRole('progressbar', { name: t('states.loading') }).waitFor()
+  })
+  defineScreenshot(`${name}-error`, openWithData(path), async (page, t) => {
+    await reloadWithoutCache(page, apiPath, (route) => route.abort())
+    await page.getByText(t('states.errorTitle')).waitFor()
+  })
+}
+
+defineScreenshot('home-past', openAsClient('/home'), scrollToEnd)
+defineScreenshot(
+  'home-notifications-off',
+  openAsNewClient('/home', { 'hansap.development.pushPermission': 'denied' }),
+)
+defineScreenshot('home-restricted', async (market) => {
+  const user = await market.createClient()
+  const end = await market.getDate(7)
+  market.executeSql(`UPDATE users SET restricted_until = '${end}' WHERE id = '${user.id}'`)
+  return { user, path: '/home' }
+})
+defineScreenshot('home-long-text', async (market) => {
+  const user = await market.createClient()
+  const operator = await market.createOperator(LONG_NAME, '창원시 마산합포구 진동면 진동리')
+  const siteAddress = '경상남도 창원시 마산합포구 진전면 오서리 1234-56'
+  await market.createAssignedOrder(user, operator, { siteAddress, priceKrw: 3_000_000 })
+  await market.postMonthlyOrder(user, { siteAddress, endDate: await market.getDate(500) })
+  return { user, path: '/home' }
+})
+
+defineScreenshot('nearby-no-yard', async (market) => ({
+  user: await market.createClient('정기사', { activeRole: 'operator' }),
+  path: '/nearby',
+}))
+defineScreenshot(
+  'nearby-no-match',
+  openAsNewOperator('/nearby'),
+  chooseChip('order.types.urgent.name'),
+)
+defineScreenshot('nearby-machine-sheet', openAsOperator('/nearby'), (page, t) =>
+  pressButton(page, t('order.machine')),
+)
+defineScreenshot(
+  'jobs-bids',
+  async (market) => ({ user: await market.signIn('senior@example.com'), path: '/jobs' }),
+  chooseChip('jobs.bids.title'),
+)
+defineScreenshot('jobs-posted', openAsOperator('/jobs'), chooseChip('jobs.posted.title'))
+defineScreenshot('jobs-past', openAsOperator('/jobs'), chooseChip('jobs.past.title'))
+defineScreenshot(
+  'earnings-unpaid',
+  openAsOperator('/operator/history'),
+  chooseChip('history.filters.unpaid'),
+)
+defineScreenshot('blocked-users-empty', openAsNewClient('/settings/blocked'))
+
+async function openSeededRoom(market) {
+  const user = await signInOperator(market)
+  const { items } = await market.request(user, 'GET', '/threads')
+  return { user, path: `/chat/${items.find((thread) => thread.lastMessage).id}` }
+}
+
+defineScreenshot('chat-room', openSeededRoom)
+defineScreenshot('chat-room-offline', openSeededRoom, (page) => page.context().setOffline(true))
+defineScreenshot('chat-room-menu', openSeededRoom, (page, t) => pressButton(page, t('common.menu')))
+defineScreenshot('chat-room-block-sheet', openSeededRoom, async (page, t) => {
+  await pressButton(page, t('common.menu'))
+  await pressButton(page, t('block.open'))
+})
+defineScreenshot('chat-room-failed', openSeededRoom, async (page, t) => {
+  // A socket that loses every chat message, as a dying connection does.
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer()
+    socket.onMessage((packet) =>
+      packet.includes('"message"') ? socket.close() : server.send(packet),
+    )
+  })
+  await page.reload()
+  await pressButton(page, t('chat.quickReplies.operator.0'))
+  await page.getByText(t('chat.statuses.failed')).waitFor()
+})
+defineScreenshot('chat-room-empty', async (market) => {
+  const { client, order } = await createAssignedJob(market)
+  return { user: client, path: `/chat/${order.threadId}` }
+})
+defineScreenshot('chat-room-closed', async (market) => {
+  const { client, operator, order } = await createAssignedJob(market)
+  await market.request(client, 'POST', '/blocks', { blockedId: operator.id, reason: '거짓 정보' })
+  return { user: client, path: `/chat/${order.threadId}` }
+})

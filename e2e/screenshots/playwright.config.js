@@ -1,0 +1,6 @@
+const { defineConfig } = require('@playwright/test')
+const { createConfig } = require('../support/environment')
+
+module.exports = defineConfig(
+  createConfig({ name: 'screenshots', apiPort: 8200, hasSeedData: true }),
+)
