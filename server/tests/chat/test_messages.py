@@ -133,6 +133,27 @@ async def test_recipient_outside_the_room_is_pushed_at_once(market, sockets, ope
     assert push.data["threadId"] == job["threadId"]
 
 
+async def test_recipient_in_another_room_is_pushed_at_once(
+    market, sockets, client, operator, job, sender
+):
+    await sockets.connect_to_thread(operator, await market.create_job(client, operator))
+
+    await sender.send_message(job)
+
+    assert await market.count_pushes(operator, "chat_message") == 1
+
+
+@pytest.mark.usefixtures("recipient")
+async def test_recipient_who_reconnected_without_joining_is_pushed_at_once(
+    market, sockets, operator, job, sender
+):
+    await sockets.connect_user(operator)
+
+    await sender.send_message(job)
+
+    assert await market.count_pushes(operator, "chat_message") == 1
+
+
 async def test_recipient_who_left_the_room_is_pushed_at_once(
     market, operator, job, sender, recipient
 ):

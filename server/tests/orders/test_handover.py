@@ -96,6 +96,18 @@ async def test_user_in_a_block_with_the_client_is_not_offered_the_handover(
     assert get_error(await colleague.accept_order(handover)) == ORDER_NOT_FOUND
 
 
+async def test_block_by_the_client_withdraws_a_bid_on_the_handover(
+    market, client, operator, colleague
+):
+    job = await market.create_job(client, operator, "monthly")
+    handover = get_json(await operator.hand_over_job(job, priceKrw=None), 201)
+    bid = await market.place_bid(colleague, handover)
+
+    await client.block_user(colleague)
+
+    assert get_error(await operator.choose_bid(bid)) == (409, "bid_changed")
+
+
 async def test_client_is_not_told_of_a_handover_that_nobody_has_taken(client, job, handover):
     assert (await client.load_order(job))["handover"] is None
 
@@ -141,6 +153,15 @@ async def test_completing_the_job_completes_the_handover(
     await client.complete_order(job)
 
     assert await colleague.load_state(taken_handover) == "completed"
+
+
+async def test_completing_the_job_expires_an_untaken_handover(market, client, job, handover):
+    market.clock.now = get_start(job)
+
+    await client.complete_order(job)
+
+    rows = await market.execute_sql("SELECT state FROM orders WHERE id = :id", id=handover["id"])
+    assert rows == [("expired",)]
 
 
 @pytest.mark.usefixtures("taken_handover")

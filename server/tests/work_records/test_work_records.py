@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.responses import get_error, get_invalid_fields, get_json
-from tests.support.times import DAY, HOUR
+from tests.support.times import DAY, HOUR, get_start
 
 RECORD_CONFIRMED = (409, "work_record_confirmed")
 FORBIDDEN = (403, "action_forbidden")
@@ -73,6 +73,15 @@ async def test_job_that_has_not_started_takes_no_entry(market, client, operator)
     response = await operator.save_work_record(await market.create_job(client, operator))
 
     assert get_error(response) == (409, "invalid_order_state")
+
+
+async def test_job_cancelled_before_its_start_takes_no_entry(market, client, operator):
+    job = await market.create_job(client, operator)
+    market.clock.now = get_start(job) - HOUR
+    await client.cancel_order(job)
+    market.clock.now += 2 * HOUR
+
+    assert get_error(await operator.save_work_record(job)) == (409, "invalid_order_state")
 
 
 @pytest.mark.usefixtures("record")
