@@ -4,6 +4,7 @@ const NAMESPACE = 'development'
 
 i18n.addResourceBundle('ko', NAMESPACE, {
   testLogins: '테스트 계정',
+  testLoginsShort: '테스트',
   codeTitle: '개발용 인증번호',
   sandboxTitle: '샌드박스 결제',
   sandboxText: '실제로 결제되지 않아요. 결과를 골라 주세요.',
@@ -15,6 +16,7 @@ i18n.addResourceBundle('ko', NAMESPACE, {
 })
 i18n.addResourceBundle('en', NAMESPACE, {
   testLogins: 'Test logins',
+  testLoginsShort: 'Test',
   codeTitle: 'Development code',
   sandboxTitle: 'Sandbox purchase',
   sandboxText: 'Nothing is charged. Choose the outcome.',

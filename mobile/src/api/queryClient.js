@@ -23,3 +23,8 @@ export function invalidateGroups(...groups) {
     predicate: ({ queryKey }) => groups.includes(queryKey[0]),
   })
 }
+
+/** Drops everything except the sign-in screen's own data, which belongs to no account. */
+export function removeAccountData() {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'auth' })
+}

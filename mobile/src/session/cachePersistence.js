@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
 import { isRefusal } from '@/src/api/errors'
-import { CACHE_LIFETIME_MS, queryClient } from '@/src/api/queryClient'
+import { CACHE_LIFETIME_MS, queryClient, removeAccountData } from '@/src/api/queryClient'
 
 const STORAGE_KEY = 'hansap.cache'
 // Android cannot read back a stored value above 2 MB.
@@ -57,5 +57,5 @@ export async function openAccountCache(userId) {
 export async function eraseAccountCache() {
   stopPersisting()
   await AsyncStorage.removeItem(STORAGE_KEY)
-  queryClient.clear()
+  removeAccountData()
 }

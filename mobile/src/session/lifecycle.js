@@ -1,6 +1,6 @@
 // Restoring, starting and ending the session.
 import { setCachedAccount } from '@/src/api/account'
-import { queryClient } from '@/src/api/queryClient'
+import { removeAccountData } from '@/src/api/queryClient'
 import { clearDraft } from '@/src/stores/draftStore'
 import { clearFilters } from '@/src/stores/filterStore'
 import { useSessionStore } from '@/src/stores/sessionStore'
@@ -18,7 +18,7 @@ export async function restoreSession({ sessionStorage }) {
 export async function startSession({ sessionStorage }, { token, user }) {
   const session = { token, userId: user.id }
   // A write of the previous account may have answered after its sign-out.
-  queryClient.removeQueries({ type: 'inactive' })
+  removeAccountData()
   await sessionStorage.save(session)
   await openAccountCache(user.id)
   setCachedAccount(user)

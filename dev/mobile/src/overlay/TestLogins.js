@@ -19,7 +19,7 @@ export function TestLogins() {
   const adapters = useAdapters()
   const insets = useSafeAreaInsets()
   const [isOpen, setIsOpen] = useState(false)
-  const { data: logins } = useQuery(defineQuery('development', '/dev/logins'))
+  const { data: logins } = useQuery(defineQuery('auth', '/dev/logins'))
   const signingIn = useAction(
     async (email) =>
       startSession(adapters, await request('POST', '/dev/sessions', { data: { email } })),
@@ -29,7 +29,7 @@ export function TestLogins() {
   if (!logins) return null
   return (
     <View style={[styles.position, { top: insets.top + spacing.xl }]}>
-      <Chip label={getText('testLogins')} icon="flask" onPress={() => setIsOpen(true)} />
+      <Chip label={getText('testLoginsShort')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <BottomSheet title={getText('testLogins')} onClose={() => setIsOpen(false)}>
           <RowGroup>
