@@ -4,8 +4,9 @@ import { queryClient } from '@/src/api/queryClient'
 import { getNotificationRoute } from './getNotificationRoute'
 
 /** Opens the notification's screen at once, and switches to the role that it was sent to. */
-export function openNotification(notification) {
-  router.push(getNotificationRoute(notification))
+export function openNotification(notification, currentPathname) {
+  const route = getNotificationRoute(notification)
+  if (route !== currentPathname) router.push(route)
 
   const { activeRole } = queryClient.getQueryData(accountQuery.queryKey)
   if (notification.role && notification.role !== activeRole) {

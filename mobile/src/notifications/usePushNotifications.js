@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { useEffect } from 'react'
+import { usePathname } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAdapters } from '@/src/adapters/context'
 import { registerDeviceToken } from '@/src/api/notifications'
@@ -24,18 +25,29 @@ function ignoreFailure() {}
 
 /** Keeps this device registered for pushes while an account is signed in, and handles taps. */
 export function usePushNotifications() {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
+  const pathname = usePathname()
   const { push } = useAdapters()
   const { permission } = usePushPermission()
   const isForeground = useIsForeground()
   const isOnline = useIsOnline()
   const canRegister = permission === 'granted' && isForeground && isOnline
 
+  const createChannels = useEffectEvent(() =>
+    push.createChannels(
+      CHANNEL_IDS.map((id) => ({ id, name: t(`notificationSettings.${id}.title`) })),
+    ),
+  )
+
+  // Creating a channel again renames it.
   useEffect(() => {
-    const channels = CHANNEL_IDS.map((id) => ({ id, name: t(`notificationSettings.${id}.title`) }))
+    createChannels()
+  }, [i18n.language])
+
+  useEffect(() => {
     // Android shows its permission prompt only once a channel exists.
-    push.createChannels(channels).then(() => promptOnce(push))
-  }, [push, t])
+    createChannels().then(() => promptOnce(push))
+  }, [push])
 
   useEffect(() => {
     if (!canRegister) return
@@ -44,5 +56,11 @@ export function usePushNotifications() {
   }, [push, canRegister])
 
   useEffect(() => push.onReceive(() => invalidateGroups('orders')), [push])
-  useEffect(() => push.onTap(openNotification), [push])
+
+  const handleTap = useEffectEvent((data) => openNotification(data, pathname))
+  // The redirect from "/" to the first tab would replace the screen that a launching tap opens.
+  const isRedirecting = pathname === '/'
+  useEffect(() => {
+    if (!isRedirecting) return push.onTap((data) => handleTap(data))
+  }, [push, isRedirecting])
 }
