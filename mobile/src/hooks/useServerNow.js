@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { getServerNow } from '@/src/utils/serverClock'
 
@@ -5,8 +6,14 @@ import { getServerNow } from '@/src/utils/serverClock'
 export function useServerNow(intervalMs) {
   const [now, setNow] = useState(getServerNow)
   useEffect(() => {
-    const timer = setInterval(() => setNow(getServerNow()), intervalMs)
-    return () => clearInterval(timer)
+    const refresh = () => setNow(getServerNow())
+    const timer = setInterval(refresh, intervalMs)
+    // Timers stand still while the app is in the background.
+    const unsubscribe = focusManager.subscribe(refresh)
+    return () => {
+      clearInterval(timer)
+      unsubscribe()
+    }
   }, [intervalMs])
   return now
 }

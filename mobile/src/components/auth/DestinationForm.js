@@ -27,16 +27,15 @@ const INPUT_PROPS = {
   },
 }
 
-export function DestinationForm({ channels, previousRequest, onCodeSent }) {
+export function DestinationForm({ channels }) {
   const { t, i18n } = useTranslation()
-  const [channel, setChannel] = useState(previousRequest?.channel ?? channels[0])
-  const [destinations, setDestinations] = useState({ [channel]: previousRequest?.destination })
+  const [channel, setChannel] = useState(channels[0])
+  const [destinations, setDestinations] = useState({})
   const destination = destinations[channel] ?? ''
 
   const sending = useAction(async () => {
-    const codeRequest = { channel, destination, locale: i18n.language }
-    const { challengeId } = await requestCode(codeRequest)
-    onCodeSent(codeRequest, challengeId)
+    const { challengeId } = await requestCode({ channel, destination, locale: i18n.language })
+    router.push({ pathname: '/sign-in/code', params: { channel, destination, challengeId } })
   })
   const isDestinationInvalid = Boolean(sending.error?.fields?.destination)
 

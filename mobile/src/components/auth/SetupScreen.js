@@ -48,6 +48,7 @@ export function SetupScreen() {
   return (
     <Screen header={header} footer={footer}>
       <FormBody>
+        <DisplayNameField {...getFieldProps('displayName')} />
         <Field label={t('setup.roleLabel')} hint={t('setup.roleHint')}>
           {Object.entries(ROLE_ICONS).map(([role, icon]) => (
             <OptionCard
@@ -61,7 +62,6 @@ export function SetupScreen() {
             </OptionCard>
           ))}
         </Field>
-        <DisplayNameField {...getFieldProps('displayName')} />
         <TextButton label={t('setup.otherAccount')} onPress={signingOut.run} />
       </FormBody>
     </Screen>

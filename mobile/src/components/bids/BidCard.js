@@ -43,8 +43,8 @@ export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onCho
         stats={[getStarsStat(operator), experienceStat, getCancellationStat(operator)]}
       />
       {bid.note !== '' && <Text variant="secondary">“{bid.note}”</Text>}
-      <Row>
-        <Row isFlexible wraps style={styles.amount}>
+      <Row isSpread wraps>
+        <Row wraps style={styles.amount}>
           <Text variant="title">{formatWon(bid.amountKrw)}</Text>
           {isLowest && <Badge tone="warning" label={t('bids.lowest')} />}
         </Row>
@@ -64,5 +64,5 @@ export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onCho
 
 const styles = StyleSheet.create({
   amount: { rowGap: 0 },
-  button: { minWidth: 88 },
+  button: { minWidth: 88, marginLeft: 'auto' },
 })

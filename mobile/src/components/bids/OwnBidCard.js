@@ -29,7 +29,7 @@ export function OwnBidCard({ order }) {
   return (
     <Card>
       <Row isSpread wraps>
-        <Row>
+        <Row wraps>
           <Heading variant="strong">{t('bids.own')}</Heading>
           <BidStateBadge state={state} />
         </Row>
@@ -45,10 +45,12 @@ export function OwnBidCard({ order }) {
 
 /** The operator's bid in My jobs. */
 export const OwnBidListCard = memo(function OwnBidListCard({ bid }) {
+  // The formatted amount and machine follow the language.
+  useTranslation()
   return (
     <Card onPress={() => router.push(`/orders/${bid.orderId}`)}>
       <Row isSpread wraps>
-        <Row>
+        <Row wraps>
           <OrderTypeBadge type={bid.order.type} />
           <BidStateBadge state={bid.state} />
         </Row>

@@ -8,8 +8,8 @@ import { useSheetAction } from '@/src/hooks/useAction'
 import { useForm } from '@/src/hooks/useForm'
 import { formatUserName } from '@/src/utils/formatOrders'
 
-/** Reports and blocks `user`. `order` is the job that the report is about, if there is one. */
-export function BlockSheet({ user, order, onBlocked, onClose }) {
+/** The ActionSheet props that report and block `user`, about the job `order` if there is one. */
+export function useBlockSheetProps({ user, order, onBlocked, onClose }) {
   const { t } = useTranslation()
   const { values, getFieldProps, handleSubmit } = useForm({ reason: '' }, ({ reason }) => ({
     reason: validateReason(reason, true),
@@ -21,22 +21,28 @@ export function BlockSheet({ user, order, onBlocked, onClose }) {
   }
   const blocking = useSheetAction(reportAndBlock, t('block.done'), onClose)
 
-  return (
-    <ActionSheet
-      title={t('block.title', { name: formatUserName(user) })}
-      confirmLabel={t('block.confirm')}
-      action={blocking}
-      isDestructive
-      onConfirm={handleSubmit(blocking.run)}
-      onClose={onClose}
-    >
-      {order && <OrderSummary order={order} />}
-      <Text>{t('block.text')}</Text>
-      <ReasonField
-        label={t('block.reason')}
-        suggestions={t('block.reasons', { returnObjects: true })}
-        {...getFieldProps('reason')}
-      />
-    </ActionSheet>
-  )
+  return {
+    title: t('block.title', { name: formatUserName(user) }),
+    confirmLabel: t('block.confirm'),
+    action: blocking,
+    isDestructive: true,
+    revealsEnd: true,
+    onConfirm: handleSubmit(blocking.run),
+    onClose,
+    children: (
+      <>
+        {order && <OrderSummary order={order} />}
+        <Text>{t('block.text')}</Text>
+        <ReasonField
+          label={t('block.reason')}
+          suggestions={t('block.reasons', { returnObjects: true })}
+          {...getFieldProps('reason')}
+        />
+      </>
+    ),
+  }
+}
+
+export function BlockSheet(props) {
+  return <ActionSheet {...useBlockSheetProps(props)} />
 }

@@ -26,9 +26,6 @@ function BlockCard({ block }) {
         <Avatar name={block.blockedName} />
         <Column isFlexible>
           <Text variant="strong">{formatUserName({ displayName: block.blockedName })}</Text>
-          <MutedText numberOfLines={2}>
-            {joinParts([formatTimestamp(block.createdAt), block.reason])}
-          </MutedText>
         </Column>
         <Button
           label={t('block.lift')}
@@ -39,6 +36,7 @@ function BlockCard({ block }) {
           onPress={unblocking.run}
         />
       </Row>
+      <MutedText>{joinParts([formatTimestamp(block.createdAt), block.reason])}</MutedText>
     </Card>
   )
 }

@@ -9,12 +9,12 @@ import { EmptyState } from '@/src/components/common/EmptyState'
 import { StackHeader } from '@/src/components/common/Header'
 import { Column, layoutStyles, Row } from '@/src/components/common/Layout'
 import { PagedList } from '@/src/components/common/PagedList'
+import { Schedule, Timestamp } from '@/src/components/common/RelativeTime'
 import { Screen } from '@/src/components/common/Screen'
 import { MutedText, Text } from '@/src/components/common/Text'
 import { UserName } from '@/src/components/profiles/UserName'
+import { colors } from '@/src/config/theme'
 import { usePagedScreenQuery } from '@/src/hooks/useScreenQuery'
-import { formatSchedule, formatTimestamp } from '@/src/utils/formatDates'
-import { joinParts } from '@/src/utils/formatOrders'
 
 const ThreadCard = memo(function ThreadCard({ thread }) {
   const { t } = useTranslation()
@@ -28,11 +28,14 @@ const ThreadCard = memo(function ThreadCard({ thread }) {
             <Column isFlexible>
               <UserName user={counterpart} variant="strong" />
             </Column>
-            <MutedText variant="caption">{formatTimestamp(thread.lastActivityAt)}</MutedText>
+            <MutedText variant="caption">
+              <Timestamp instant={thread.lastActivityAt} />
+            </MutedText>
           </Row>
           <Row>
             <Text
               variant={unreadCount > 0 ? 'label' : 'secondary'}
+              color={lastMessage ? colors.text : colors.textMuted}
               numberOfLines={1}
               style={layoutStyles.flexible}
             >
@@ -42,7 +45,7 @@ const ThreadCard = memo(function ThreadCard({ thread }) {
             <CountBadge count={unreadCount} />
           </Row>
           <MutedText variant="caption" numberOfLines={1}>
-            {joinParts([formatSchedule(order), order.areaName])}
+            <Schedule order={order} /> · {order.areaName}
           </MutedText>
         </Column>
       </Row>

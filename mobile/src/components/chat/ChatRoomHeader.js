@@ -3,30 +3,32 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { getOrderQuery } from '@/src/api/orders'
-import { BlockSheet } from '@/src/components/blocks/BlockSheet'
+import { useBlockSheetProps } from '@/src/components/blocks/BlockSheet'
 import { MachineThumbnail } from '@/src/components/common/Excavator'
 import { HeaderButton, StackHeader } from '@/src/components/common/Header'
 import { Column } from '@/src/components/common/Layout'
 import { ListRow, RowGroup } from '@/src/components/common/ListRow'
-import { Sheet } from '@/src/components/common/Sheet'
+import { Schedule } from '@/src/components/common/RelativeTime'
+import { ActionSheet } from '@/src/components/common/Sheet'
 import { Tappable } from '@/src/components/common/Tappable'
 import { MutedText, Text } from '@/src/components/common/Text'
 import { OrderStateBadge } from '@/src/components/orders/OrderBadges'
 import { colors, spacing } from '@/src/config/theme'
+import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
 import { useScreenQuery } from '@/src/hooks/useScreenQuery'
 import { dialPhoneNumber } from '@/src/utils/externalLinks'
-import { formatSchedule } from '@/src/utils/formatDates'
 import { formatWon } from '@/src/utils/formatNumbers'
 import { formatUserName, joinParts } from '@/src/utils/formatOrders'
 
 function OrderStrip({ thread }) {
   const { order } = thread
+  const isCompactScreen = useIsCompactScreen()
   return (
     <Tappable onPress={() => router.push(`/orders/${order.id}`)} style={styles.strip}>
-      <MachineThumbnail bucketClass={order.bucketClass} width={52} />
+      {!isCompactScreen && <MachineThumbnail bucketClass={order.bucketClass} width={52} />}
       <Column isFlexible>
         <Text variant="strong" numberOfLines={1}>
-          {formatSchedule(order)}
+          <Schedule order={order} />
         </Text>
         <MutedText numberOfLines={1}>
           {joinParts([formatWon(thread.agreedPriceKrw), order.areaName])}
@@ -37,23 +39,26 @@ function OrderStrip({ thread }) {
   )
 }
 
-/** The menu, which turns into the report form. */
+/** The menu turns into the report form inside one sheet: iOS cannot swap two modals at once. */
 function RoomMenu({ thread, counterpartRole, canBlock, onClose }) {
   const { t } = useTranslation()
   const [isReporting, setIsReporting] = useState(false)
   const { counterpart } = thread
+  const order = { ...thread.order, agreedPriceKrw: thread.agreedPriceKrw }
+  const blockSheetProps = useBlockSheetProps({ user: counterpart, order, onClose })
 
   function openRoute(route) {
     onClose()
     router.push(route)
   }
 
-  if (isReporting) {
-    const order = { ...thread.order, agreedPriceKrw: thread.agreedPriceKrw }
-    return <BlockSheet user={counterpart} order={order} onClose={onClose} />
-  }
+  if (isReporting) return <ActionSheet {...blockSheetProps} />
   return (
-    <Sheet title={formatUserName(counterpart)} onClose={onClose}>
+    <ActionSheet
+      title={formatUserName(counterpart)}
+      action={blockSheetProps.action}
+      onClose={onClose}
+    >
       <RowGroup>
         <ListRow
           icon="document-text-outline"
@@ -76,7 +81,7 @@ function RoomMenu({ thread, counterpartRole, canBlock, onClose }) {
           />
         )}
       </RowGroup>
-    </Sheet>
+    </ActionSheet>
   )
 }
 

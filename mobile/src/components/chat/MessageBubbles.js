@@ -7,20 +7,34 @@ import { MutedText, Text } from '@/src/components/common/Text'
 import { colors, spacing } from '@/src/config/theme'
 import { formatDate, formatInstant } from '@/src/utils/formatDates'
 
-function Bubble({ text, isOwn, caption }) {
+/** Without `senderName`, the message is the user's own. */
+function Bubble({ text, senderName, caption }) {
+  const { t } = useTranslation()
+  const isOwn = !senderName
   return (
-    <View accessible style={[styles.line, isOwn && styles.ownLine]}>
+    <View
+      accessible
+      aria-label={`${senderName ?? t('chat.you')}: ${text}, ${caption}`}
+      testID="message"
+      style={[styles.line, isOwn && styles.ownLine]}
+    >
       <View style={[styles.bubble, isOwn && styles.ownBubble]}>
         <Text selectable>{text}</Text>
       </View>
-      <MutedText variant="caption">{caption}</MutedText>
+      <MutedText variant="caption" style={styles.caption}>
+        {caption}
+      </MutedText>
     </View>
   )
 }
 
-export const MessageBubble = memo(function MessageBubble({ message, isOwn }) {
+export const MessageBubble = memo(function MessageBubble({ message, senderName }) {
   return (
-    <Bubble text={message.text} isOwn={isOwn} caption={formatInstant(message.createdAt, 'time')} />
+    <Bubble
+      text={message.text}
+      senderName={senderName}
+      caption={formatInstant(message.createdAt, 'time')}
+    />
   )
 })
 
@@ -28,7 +42,7 @@ export function UnsentBubble({ message, canResend, onResend, onDiscard }) {
   const { t } = useTranslation()
   return (
     <View>
-      <Bubble text={message.text} isOwn caption={t(`chat.statuses.${message.status}`)} />
+      <Bubble text={message.text} caption={t(`chat.statuses.${message.status}`)} />
       {message.status === 'failed' && (
         <Row gap="lg" style={styles.actions}>
           <TextButton label={t('common.delete')} color={colors.textMuted} onPress={onDiscard} />
@@ -65,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   ownBubble: { borderColor: colors.accent, backgroundColor: colors.accent },
+  caption: { flexShrink: 0 },
   actions: { justifyContent: 'flex-end' },
   day: { paddingVertical: spacing.md },
 })

@@ -9,6 +9,7 @@ import { QueryFallback } from '@/src/components/common/QueryFallback'
 import { ScrollBody } from '@/src/components/common/Screen'
 import { colors, spacing } from '@/src/config/theme'
 import { removeUnsentMessage, useUnsentMessageStore } from '@/src/stores/unsentMessageStore'
+import { formatUserName } from '@/src/utils/formatOrders'
 import { buildMessageRows } from './buildMessageRows'
 import { DaySeparator, MessageBubble, UnsentBubble } from './MessageBubbles'
 
@@ -42,7 +43,13 @@ export function MessageList({ thread, room, canSend }) {
   function renderRow({ item: { type, date, message } }) {
     if (type === 'day') return <DaySeparator date={date} />
     if (type === 'message') {
-      return <MessageBubble message={message} isOwn={message.senderId !== thread.counterpart.id} />
+      const isReceived = message.senderId === thread.counterpart.id
+      return (
+        <MessageBubble
+          message={message}
+          senderName={isReceived ? formatUserName(thread.counterpart) : null}
+        />
+      )
     }
     return (
       <UnsentBubble
@@ -58,7 +65,11 @@ export function MessageList({ thread, room, canSend }) {
     return (
       <ScrollBody>
         {room.query.data ? (
-          <EmptyState icon="chatbubbles-outline" title={t('chat.noMessages')} />
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.noMessages')}
+            text={thread.isClosed ? undefined : t('chat.sayHello')}
+          />
         ) : (
           <QueryFallback query={room.query} />
         )}

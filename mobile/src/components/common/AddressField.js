@@ -10,7 +10,7 @@ import { TextField } from './TextField'
 
 const DEBOUNCE_MS = 150
 const MIN_QUERY_LENGTH = 2
-const MAX_SUGGESTION_COUNT = 4
+const MAX_SUGGESTION_COUNT = 5
 
 /** The space that a scroll view should keep between this field and the keyboard. */
 export const SUGGESTIONS_HEIGHT = 200

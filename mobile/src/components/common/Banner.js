@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { getErrorText } from '@/src/api/errors'
 import { radii, spacing, tones } from '@/src/config/theme'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { TextButton } from './Button'
 import { Icon } from './Icon'
 import { Column, Row } from './Layout'
@@ -8,6 +9,7 @@ import { Text } from './Text'
 
 /** @param {{ tone?: keyof typeof tones, action?: { label: string, onPress: () => void } }} props */
 export function Banner({ tone = 'warning', icon = 'alert-circle', title, text, action, role }) {
+  useAnnouncement(role === 'alert' && (title ?? text))
   const { color, backgroundColor } = tones[tone]
   return (
     <Row gap="md" role={role} style={[styles.banner, { backgroundColor }]}>

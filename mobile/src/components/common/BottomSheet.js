@@ -13,7 +13,7 @@ const ENTRY_OFFSET = 320
 const DISMISS_DISTANCE = 96
 
 /** A modal sheet. The backdrop, a drag down, its close button and Android's back all close it. */
-export function BottomSheet({ title, isVisible = true, onClose, footer, children }) {
+export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRef, children }) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const offset = useSharedValue(ENTRY_OFFSET)
@@ -65,7 +65,11 @@ export function BottomSheet({ title, isVisible = true, onClose, footer, children
                 </Row>
               </View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             {footer && (

@@ -4,6 +4,8 @@ import { Icon } from './Icon'
 import { Column } from './Layout'
 import { Tappable } from './Tappable'
 
+const OPTION_PADDING = 10
+
 /** `isFlush` removes the padding, for rows or a picture that reach the card's edges. */
 export function Card({ isFlush, onPress, style, ...props }) {
   const cardStyle = [styles.card, !isFlush && styles.padded, style]
@@ -44,14 +46,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: OPTION_PADDING,
   },
   selected: {
     backgroundColor: colors.selected,
     borderColor: colors.text,
     borderWidth: 2,
     // The thicker border must not move the content.
-    paddingVertical: spacing.md - 1,
+    paddingVertical: OPTION_PADDING - 1,
     paddingHorizontal: spacing.lg - 1,
   },
 })

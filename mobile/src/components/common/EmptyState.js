@@ -8,8 +8,8 @@ import { Heading, MutedText } from './Text'
 
 const PICTURE_SIZE = 168
 
-/** Shows the excavator, or `icon`. `action` holds the props of the button for the next step. */
-export function EmptyState({ icon, title, text, action }) {
+/** Shows the excavator, or `icon`. `action` holds the next step's Button props, or `children` the button. */
+export function EmptyState({ icon, title, text, action, children }) {
   return (
     <Column gap="xl" isCentered style={styles.state}>
       {icon ? (
@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, text, action }) {
         <Heading isCentered>{title}</Heading>
         {text && <MutedText isCentered>{text}</MutedText>}
       </Column>
-      {action && <Button style={styles.action} {...action} />}
+      <View style={styles.action}>{action ? <Button {...action} /> : children}</View>
     </Column>
   )
 }

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native'
 import { colors, radii, sizes, spacing } from '@/src/config/theme'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { Column, layoutStyles, Row } from './Layout'
 import { MutedText, Text } from './Text'
 
 /** A label above an input, and its error or hint below. */
 export function Field({ label, error, hint, counter, children }) {
+  useAnnouncement(error)
   return (
     <Column gap="sm">
       {label && <Text variant="strong">{label}</Text>}

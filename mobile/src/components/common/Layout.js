@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   centered: { alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
-  wraps: { flexWrap: 'wrap' },
+  wraps: { flexWrap: 'wrap', maxWidth: '100%' },
   divider: { height: 1, backgroundColor: colors.border },
 })

@@ -42,7 +42,7 @@ export function SwitchRow({ value, isDisabled, onChange, ...text }) {
     <View style={styles.row}>
       <RowContent {...text} />
       <Switch
-        aria-label={text.title}
+        accessibilityLabel={text.title}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

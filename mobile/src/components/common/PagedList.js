@@ -22,7 +22,7 @@ function getItemId(item) {
 function NextPageStatus({ query }) {
   const { t } = useTranslation()
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator color={colors.textMuted} aria-label={t('states.loading')} />
+    return <ActivityIndicator color={colors.textMuted} accessibilityLabel={t('states.loading')} />
   }
   if (!query.isFetchNextPageError) return null
   return <TextButton label={t('states.loadMore')} onPress={query.fetchNextPage} />
@@ -44,8 +44,10 @@ export function PagedList({ query, items, header, footer, empty, onRefresh, ...l
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         header && (
-          <Column gap="md" style={styles.header}>
+          <Column gap="md">
             {header}
+            {/* Gives a gap after the header, and none when it renders nothing. */}
+            <View />
           </Column>
         )
       }
@@ -69,7 +71,6 @@ export function PagedList({ query, items, header, footer, empty, onRefresh, ...l
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
   separator: { height: spacing.md },
 })

@@ -35,7 +35,7 @@ export function QueryFallback({ query, cardCount }) {
         icon="alert-circle-outline"
         title={t('states.errorTitle')}
         text={getErrorText(query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
+        action={{ label: t('common.retry'), variant: 'dark', onPress: query.refetch }}
       />
     )
   }

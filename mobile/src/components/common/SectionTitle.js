@@ -17,5 +17,5 @@ export function SectionTitle({ title, count }) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingTop: spacing.sm },
+  section: { paddingTop: spacing.xs },
 })

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router'
+import { useRef } from 'react'
 import { ErrorBanner } from './Banner'
 import { BottomSheet } from './BottomSheet'
 import { Button } from './Button'
@@ -11,16 +12,29 @@ export function Sheet(props) {
   return <BottomSheet isVisible={useIsFocused()} {...props} />
 }
 
-/** A sheet that confirms one write. `action` comes from `useAction`. */
+/**
+ * A sheet that confirms one write with the button `confirmLabel`. `action` comes from `useAction`.
+ * The sheet stays open during the write, so that a failure has somewhere to show.
+ * `revealsEnd` scrolls to a required last field, which a small screen may hide.
+ */
 export function ActionSheet({
   action,
   confirmLabel,
   onConfirm = action.run,
   isDestructive,
   isConfirmDisabled,
+  revealsEnd,
+  onClose,
   ...sheetProps
 }) {
-  const footer = (
+  const scrollRef = useRef(null)
+
+  function confirm() {
+    if (revealsEnd) scrollRef.current?.scrollToEnd()
+    onConfirm()
+  }
+
+  const footer = confirmLabel && (
     <>
       <ErrorBanner error={action.error} />
       <Button
@@ -29,9 +43,16 @@ export function ActionSheet({
         isWrite
         isLoading={action.isPending}
         isDisabled={isConfirmDisabled}
-        onPress={onConfirm}
+        onPress={confirm}
       />
     </>
   )
-  return <Sheet footer={footer} {...sheetProps} />
+  return (
+    <Sheet
+      footer={footer}
+      scrollRef={scrollRef}
+      onClose={() => action.isPending || onClose()}
+      {...sheetProps}
+    />
+  )
 }

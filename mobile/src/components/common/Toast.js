@@ -1,8 +1,10 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import Animated, { FadeIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, spacing } from '@/src/config/theme'
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { hideToast, useToastStore } from '@/src/stores/toastStore'
 import { Icon } from './Icon'
 import { layoutStyles } from './Layout'
@@ -15,10 +17,10 @@ const BOTTOM_CLEARANCE = 96
 export function Toast() {
   const toast = useToastStore((state) => state.toast)
   const insets = useSafeAreaInsets()
+  useAnnouncement(toast?.message)
 
   useEffect(() => {
     if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.message)
     const timer = setTimeout(hideToast, DURATIONS_MS[toast.kind])
     return () => clearTimeout(timer)
   }, [toast])
@@ -26,7 +28,10 @@ export function Toast() {
   if (!toast) return null
   const isError = toast.kind === 'error'
   return (
-    <View style={[styles.position, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.position, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+    >
       <Animated.View role="alert" entering={FadeIn} style={[styles.toast, isError && styles.error]}>
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
@@ -36,7 +41,7 @@ export function Toast() {
           {toast.message}
         </Text>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   )
 }
 

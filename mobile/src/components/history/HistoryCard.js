@@ -24,7 +24,7 @@ export const HistoryCard = memo(function HistoryCard({ order, showsPayment }) {
   return (
     <Card onPress={() => router.push(`/orders/${order.id}`)}>
       <Row isSpread wraps>
-        <Row>
+        <Row wraps>
           <OrderTypeBadge type={order.type} />
           {showsPayment && (
             <Badge

@@ -13,17 +13,13 @@ import limits from '@/src/config/limits.json'
 import { colors } from '@/src/config/theme'
 import { useAccount } from '@/src/hooks/useAccount'
 import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
+import { flattenPages } from '@/src/utils/collections'
 
-export function HomeScreen() {
+function PostingPrompt() {
   const { t } = useTranslation()
-  const { restrictedUntil } = useAccount()
   const isCompactScreen = useIsCompactScreen()
-  const query = useActiveThenPastOrders((phase) =>
-    getPostedOrdersQuery({ phase, posterRole: 'client' }),
-  )
-
-  const header = (
-    <TabHeader>
+  return (
+    <>
       {!isCompactScreen && (
         <Row>
           <Text variant="title" color={colors.textOnHeader} style={layoutStyles.flexible}>
@@ -33,8 +29,20 @@ export function HomeScreen() {
         </Row>
       )}
       <PostOrderButton />
-    </TabHeader>
+    </>
   )
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation()
+  const { restrictedUntil } = useAccount()
+  const query = useActiveThenPastOrders((phase) =>
+    getPostedOrdersQuery({ phase, posterRole: 'client' }),
+  )
+
+  // The empty state has the illustration and the button itself.
+  const isEmpty = query.data !== undefined && flattenPages(query.data).length === 0
+  const header = <TabHeader>{!isEmpty && <PostingPrompt />}</TabHeader>
 
   return (
     <Screen isTab header={header} query={query}>
@@ -51,7 +59,9 @@ export function HomeScreen() {
           <EmptyState
             title={t('home.emptyTitle')}
             text={t('home.emptyText', { radius: limits.DISPATCH_RADIUS_KM })}
-          />
+          >
+            <PostOrderButton />
+          </EmptyState>
         }
       />
     </Screen>

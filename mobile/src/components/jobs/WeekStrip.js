@@ -4,11 +4,12 @@ import { Card } from '@/src/components/common/Card'
 import { Tappable } from '@/src/components/common/Tappable'
 import { Text } from '@/src/components/common/Text'
 import { colors, radii, spacing } from '@/src/config/theme'
+import { useServerNow } from '@/src/hooks/useServerNow'
 import { formatDate } from '@/src/utils/formatDates'
 import { addToDate, getKoreanDate } from '@/src/utils/koreanTime'
-import { getServerNow } from '@/src/utils/serverClock'
 
 const DAY_COUNT = 7
+const REFRESH_MS = 60_000
 
 export function isBookedOn(job, date) {
   return job.workDate <= date && date <= (job.endDate ?? job.workDate)
@@ -17,7 +18,7 @@ export function isBookedOn(job, date) {
 /** The seven days from today. Pressing a day shows its jobs; pressing it again shows all. */
 export function WeekStrip({ jobs, selectedDate, onSelect }) {
   const { t } = useTranslation()
-  const today = getKoreanDate(getServerNow())
+  const today = getKoreanDate(useServerNow(REFRESH_MS))
   const dates = Array.from({ length: DAY_COUNT }, (_, days) => addToDate(today, { days }))
 
   return (

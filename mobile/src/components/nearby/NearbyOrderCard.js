@@ -5,11 +5,11 @@ import { Card } from '@/src/components/common/Card'
 import { MachineThumbnail } from '@/src/components/common/Excavator'
 import { Icon } from '@/src/components/common/Icon'
 import { Column, Divider, Row } from '@/src/components/common/Layout'
+import { Age, Schedule } from '@/src/components/common/RelativeTime'
 import { MutedText, Text } from '@/src/components/common/Text'
 import { InlineCountdown } from '@/src/components/orders/Countdown'
 import { OrderTypeBadge } from '@/src/components/orders/OrderBadges'
 import { colors } from '@/src/config/theme'
-import { formatAge, formatSchedule } from '@/src/utils/formatDates'
 import { formatDistance, formatWon } from '@/src/utils/formatNumbers'
 import { formatMachine } from '@/src/utils/formatOrders'
 
@@ -19,12 +19,14 @@ export const NearbyOrderCard = memo(function NearbyOrderCard({ order }) {
   return (
     <Card onPress={() => router.push(`/orders/${order.id}`)}>
       <Row isSpread wraps>
-        <Row>
+        <Row wraps>
           <OrderTypeBadge type={order.type} />
           {order.biddingEndsAt ? (
             <InlineCountdown order={order} />
           ) : (
-            <MutedText>{formatAge(order.createdAt)}</MutedText>
+            <MutedText>
+              <Age instant={order.createdAt} />
+            </MutedText>
           )}
         </Row>
         <Row gap="xs">
@@ -34,7 +36,9 @@ export const NearbyOrderCard = memo(function NearbyOrderCard({ order }) {
       </Row>
       <Row>
         <Column isFlexible>
-          <Text variant="heading">{formatSchedule(order)}</Text>
+          <Text variant="heading">
+            <Schedule order={order} />
+          </Text>
           <MutedText>{order.areaName}</MutedText>
         </Column>
         <MachineThumbnail bucketClass={order.bucketClass} />

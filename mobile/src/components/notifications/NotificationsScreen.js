@@ -4,21 +4,20 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { markNotificationsRead, notificationsQuery } from '@/src/api/notifications'
 import { PushPermissionBanner } from '@/src/components/account/AccountBanners'
-import { TextButton } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { EmptyState } from '@/src/components/common/EmptyState'
-import { StackHeader } from '@/src/components/common/Header'
+import { HeaderButton, StackHeader } from '@/src/components/common/Header'
 import { IconCircle } from '@/src/components/common/IconCircle'
 import { Column, layoutStyles, Row } from '@/src/components/common/Layout'
 import { PagedList } from '@/src/components/common/PagedList'
+import { Age } from '@/src/components/common/RelativeTime'
 import { Screen } from '@/src/components/common/Screen'
 import { MutedText, Text } from '@/src/components/common/Text'
-import { colors, radii, spacing } from '@/src/config/theme'
+import { colors, radii } from '@/src/config/theme'
 import { useAction } from '@/src/hooks/useAction'
 import { usePagedScreenQuery } from '@/src/hooks/useScreenQuery'
 import { openNotification } from '@/src/notifications/openNotification'
 import { flattenPages } from '@/src/utils/collections'
-import { formatAge } from '@/src/utils/formatDates'
 
 // The first pattern that matches a notification's kind gives its icon.
 const APPEARANCES = [
@@ -49,7 +48,9 @@ const NotificationCard = memo(function NotificationCard({ notification }) {
         <Column isFlexible>
           <Text variant="strong">{title}</Text>
           <Text variant="secondary">{body}</Text>
-          <MutedText variant="caption">{formatAge(createdAt)}</MutedText>
+          <MutedText variant="caption">
+            <Age instant={createdAt} />
+          </MutedText>
         </Column>
         {!isRead && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
       </Row>
@@ -64,13 +65,11 @@ export function NotificationsScreen() {
   const readingAll = useAction(() => markNotificationsRead(), { showsErrorToast: true })
 
   const readAllButton = hasUnread && (
-    <View style={styles.headerButton}>
-      <TextButton
-        label={t('notifications.readAll')}
-        color={colors.textOnHeader}
-        onPress={readingAll.run}
-      />
-    </View>
+    <HeaderButton
+      icon="checkmark-done"
+      label={t('notifications.readAll')}
+      onPress={readingAll.run}
+    />
   )
 
   return (
@@ -98,5 +97,4 @@ export function NotificationsScreen() {
 const styles = StyleSheet.create({
   unread: { backgroundColor: colors.selected, borderColor: colors.accentSoft },
   dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.danger },
-  headerButton: { paddingHorizontal: spacing.md },
 })

@@ -1,19 +1,17 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { addEquipment, deleteEquipment, updateEquipment } from '@/src/api/profiles'
-import { ChoiceChips, WrappingChips } from '@/src/components/common/Chip'
 import { Field } from '@/src/components/common/Field'
 import { FormScreen } from '@/src/components/common/FormScreen'
 import { ListRow, RowGroup } from '@/src/components/common/ListRow'
 import { ActionSheet } from '@/src/components/common/Sheet'
 import { NumberField, TextField } from '@/src/components/common/TextField'
+import { BucketClassOptions } from '@/src/components/machines/BucketClassOptions'
 import { AttachmentsField, UndercarriageField } from '@/src/components/machines/MachineOptionFields'
 import { MachineRow } from '@/src/components/profiles/EquipmentCard'
 import limits from '@/src/config/limits.json'
-import { BUCKET_CLASSES } from '@/src/constants/machines'
 import { useAction, useSheetAction } from '@/src/hooks/useAction'
 import { useForm } from '@/src/hooks/useForm'
-import { formatBucketClass } from '@/src/utils/formatOrders'
 import { toKoreanTime } from '@/src/utils/koreanTime'
 import { getServerNow } from '@/src/utils/serverClock'
 import { validateNumberRange, validateRequiredText } from '@/src/utils/validation'
@@ -57,23 +55,21 @@ export function EquipmentForm({ machine }) {
       action={saving}
       isDone={saving.isSuccess || deleting.isSuccess}
     >
-      <Field label={t('equipment.bucketClass')}>
-        <WrappingChips>
-          <ChoiceChips
-            options={BUCKET_CLASSES}
-            getLabel={(option) => formatBucketClass(option)}
-            {...form.getFieldProps('bucketClass')}
-          />
-        </WrappingChips>
-      </Field>
       <TextField
         label={t('equipment.model')}
-        placeholder="DX140W"
+        placeholder={t('common.example', { value: 'DX140W' })}
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.getFieldProps('model')}
       />
-      <NumberField label={t('equipment.year')} placeholder="2022" {...form.getFieldProps('year')} />
+      <NumberField
+        label={t('equipment.year')}
+        placeholder={t('common.example', { value: 2022 })}
+        {...form.getFieldProps('year')}
+      />
+      <Field label={t('equipment.bucketClass')}>
+        <BucketClassOptions {...form.getFieldProps('bucketClass')} />
+      </Field>
       <UndercarriageField {...form.getFieldProps('undercarriage')} />
       <AttachmentsField {...form.getFieldProps('attachments')} />
       {machine && (

@@ -20,6 +20,7 @@ import { LICENCE_TONES } from '@/src/constants/licences'
 import { useAccount } from '@/src/hooks/useAccount'
 import { useAction } from '@/src/hooks/useAction'
 import { showToast } from '@/src/stores/toastStore'
+import { LicenceExample } from './LicenceExample'
 
 const STATUS_ICONS = {
   none: 'id-card',
@@ -28,9 +29,8 @@ const STATUS_ICONS = {
   rejected: 'close-circle',
 }
 
-function LicenceStatusCard() {
+function LicenceStatusCard({ licenceStatus, licenceRejectionReason }) {
   const { t } = useTranslation()
-  const { licenceStatus = 'none', licenceRejectionReason } = useAccount().operatorProfile ?? {}
   return (
     <Card>
       <Column gap="sm" isCentered>
@@ -54,6 +54,8 @@ function LicenceStatusCard() {
 export function LicenceScreen() {
   const { t } = useTranslation()
   const { imagePicker, openSystemSettings } = useAdapters()
+  const { licenceStatus = 'none', licenceRejectionReason } = useAccount().operatorProfile ?? {}
+  const isPhotoNeeded = ['none', 'rejected'].includes(licenceStatus)
   const [pickResult, setPickResult] = useState(null)
   const [progress, setProgress] = useState(0)
   const photo = pickResult?.status === 'picked' ? pickResult : null
@@ -95,9 +97,9 @@ export function LicenceScreen() {
         />
       )}
       <Button
-        label={t(photo ? 'licence.pickAnother' : 'licence.pick')}
+        label={t(isPhotoNeeded && !photo ? 'licence.pick' : 'licence.pickAnother')}
         icon="image-outline"
-        variant={photo ? 'outline' : 'primary'}
+        variant={isPhotoNeeded && !photo ? 'primary' : 'outline'}
         isDisabled={uploading.isPending}
         onPress={pickPhoto}
       />
@@ -125,9 +127,12 @@ export function LicenceScreen() {
             style={styles.photo}
           />
         ) : (
-          <LicenceStatusCard />
+          <LicenceStatusCard
+            licenceStatus={licenceStatus}
+            licenceRejectionReason={licenceRejectionReason}
+          />
         )}
-        <Banner icon="eye-off" title={t('licence.coverTitle')} text={t('licence.coverText')} />
+        {(isPhotoNeeded || photo) && <LicenceExample />}
       </ScrollBody>
     </Screen>
   )

@@ -5,6 +5,7 @@ import {
   isAddressError,
   SUGGESTIONS_HEIGHT,
 } from '@/src/components/common/AddressField'
+import { Banner } from '@/src/components/common/Banner'
 import { FormScreen } from '@/src/components/common/FormScreen'
 import { NumberField } from '@/src/components/common/TextField'
 import limits from '@/src/config/limits.json'
@@ -39,6 +40,11 @@ export function YardScreen() {
       error={isAddressError(saving.error) ? null : saving.error}
       clearance={SUGGESTIONS_HEIGHT}
     >
+      <Banner
+        tone="neutral"
+        icon="navigate"
+        text={t('nearby.noYardText', { radius: limits.DISPATCH_RADIUS_KM })}
+      />
       <AddressField
         label={t('yard.address')}
         hint={t('yard.privacy')}
@@ -47,7 +53,6 @@ export function YardScreen() {
       />
       <NumberField
         label={t('yard.experience')}
-        placeholder="0"
         unit={t('yard.yearsUnit')}
         {...form.getFieldProps('yearsExperience')}
       />

@@ -24,7 +24,33 @@ function PaidSwitchRow({ order }) {
   )
 }
 
-/** Every allowed action other than the primary one. */
+/** What the party needs on and after the work day. */
+export function WorkRows({ order, openSheet }) {
+  const { t } = useTranslation()
+  const isAllowed = (action) => order.allowedActions.includes(action)
+  return (
+    <RowGroup>
+      {isAllowed('report_no_show') && (
+        <ListRow
+          icon="alert-circle-outline"
+          title={t('noShow.open')}
+          isDestructive
+          onPress={() => openSheet('report_no_show')}
+        />
+      )}
+      {isAllowed('mark_paid') && <PaidSwitchRow order={order} />}
+      {(isAllowed('enter_work_record') || isAllowed('confirm_work_record')) && (
+        <ListRow
+          icon="document-text-outline"
+          title={t('workRecord.title')}
+          onPress={() => router.push(`/orders/${order.id}/work-record`)}
+        />
+      )}
+    </RowGroup>
+  )
+}
+
+/** The remaining allowed actions, other than the primary one. */
 export function ActionRows({ order, viewer, openSheet }) {
   const { t } = useTranslation()
   const primaryAction = getPrimaryAction(order, viewer)
@@ -38,14 +64,6 @@ export function ActionRows({ order, viewer, openSheet }) {
 
   return (
     <RowGroup>
-      {isListed('mark_paid') && <PaidSwitchRow order={order} />}
-      {(isListed('enter_work_record') || isListed('confirm_work_record')) && (
-        <ListRow
-          icon="document-text-outline"
-          title={t('workRecord.title')}
-          onPress={() => router.push(`/orders/${order.id}/work-record`)}
-        />
-      )}
       {viewer === 'visitor' && (
         <ListRow
           icon="map-outline"
@@ -69,7 +87,6 @@ export function ActionRows({ order, viewer, openSheet }) {
       )}
       {renderSheetRow('complete', 'checkmark-circle-outline', 'complete.open')}
       {renderSheetRow('hand_over', 'swap-horizontal', 'handover.open')}
-      {renderSheetRow('report_no_show', 'alert-circle-outline', 'noShow.open', true)}
       {renderSheetRow('withdraw_bid', 'close-circle-outline', 'bids.withdraw', true)}
       {renderSheetRow('cancel', 'close-circle-outline', 'cancel.open', true)}
     </RowGroup>

@@ -43,6 +43,7 @@ export function CancelSheet({ order, onClose }) {
       confirmLabel={t('cancel.confirm')}
       action={cancelling}
       isDestructive
+      revealsEnd={isReasonRequired}
       isConfirmDisabled={!previewQuery.data}
       onConfirm={handleSubmit(cancelling.run)}
       onClose={onClose}

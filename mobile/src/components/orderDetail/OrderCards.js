@@ -5,7 +5,7 @@ import { Card } from '@/src/components/common/Card'
 import { Heading, Text } from '@/src/components/common/Text'
 import { OrderRatingsCard } from '@/src/components/ratings/OrderRatingsCard'
 import { UNASSIGNED_STATES } from '@/src/constants/orders'
-import { ActionRows } from './ActionRows'
+import { ActionRows, WorkRows } from './ActionRows'
 import { CounterpartCard } from './CounterpartCard'
 import { HandoverCard } from './HandoverCard'
 import { CancellationBanner, NoShowBanner, ReachBanner } from './OrderBanners'
@@ -25,6 +25,7 @@ export function OrderCards({ order, viewer, openSheet }) {
       {isVisitor && order.ownBid && <OwnBidCard order={order} />}
       {order.handover && <HandoverCard handover={order.handover} viewer={viewer} />}
       {order.counterpart && <CounterpartCard order={order} />}
+      <WorkRows order={order} openSheet={openSheet} />
       {order.state === 'completed' && !isVisitor && <OrderRatingsCard order={order} />}
       <SiteCard order={order} />
       {order.description !== '' && (

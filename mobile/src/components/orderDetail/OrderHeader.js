@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StackHeader } from '@/src/components/common/Header'
 import { Column } from '@/src/components/common/Layout'
 import { StepIndicator } from '@/src/components/common/Progress'
+import { Schedule } from '@/src/components/common/RelativeTime'
 import { Heading, Text } from '@/src/components/common/Text'
 import { HeaderCountdown } from '@/src/components/orders/Countdown'
 import { formatSiteAndClass } from '@/src/components/orders/OrderSummary'
@@ -60,7 +61,7 @@ export function OrderHeader({ order, viewer, onBiddingEnd }) {
     return (
       <StackHeader title={title}>
         <HeaderCountdown order={order} onEnd={onBiddingEnd}>
-          <HeaderTexts title={formatSchedule(order)}>{formatSiteAndClass(order)}</HeaderTexts>
+          <HeaderTexts title={<Schedule order={order} />}>{formatSiteAndClass(order)}</HeaderTexts>
         </HeaderCountdown>
       </StackHeader>
     )

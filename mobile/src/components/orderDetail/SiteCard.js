@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAdapters } from '@/src/adapters/context'
 import { Badge } from '@/src/components/common/Badge'
 import { Card } from '@/src/components/common/Card'
 import { Icon } from '@/src/components/common/Icon'
 import { Column, Divider, layoutStyles, Row } from '@/src/components/common/Layout'
+import { Schedule } from '@/src/components/common/RelativeTime'
 import { MutedText, Text } from '@/src/components/common/Text'
 import { OrderTypeBadge } from '@/src/components/orders/OrderBadges'
-import { colors, spacing } from '@/src/config/theme'
+import { colors, MAX_FONT_SCALE, spacing } from '@/src/config/theme'
+import { UNASSIGNED_STATES } from '@/src/constants/orders'
 import { formatFullSchedule } from '@/src/utils/formatDates'
 import { formatDistance, formatWon } from '@/src/utils/formatNumbers'
 import {
@@ -18,11 +20,17 @@ import {
   joinParts,
 } from '@/src/utils/formatOrders'
 
+// The width of the longest label in each language, so that the values line up.
+const LABEL_WIDTHS = { ko: 32, en: 64 }
+
 function DetailRow({ icon, label, value, note }) {
+  const { i18n } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  const minWidth = LABEL_WIDTHS[i18n.language] * Math.min(fontScale, MAX_FONT_SCALE)
   return (
     <Row accessible style={layoutStyles.topAligned}>
       <Icon name={icon} size={20} color={colors.textMuted} />
-      <MutedText style={styles.label}>{label}</MutedText>
+      <MutedText style={{ minWidth }}>{label}</MutedText>
       <Column isFlexible>
         <Text variant="strong">{value}</Text>
         {note ? <MutedText>{note}</MutedText> : null}
@@ -34,7 +42,7 @@ function DetailRow({ icon, label, value, note }) {
 function PriceBlock({ order }) {
   const { t } = useTranslation()
   const priceKrw = getOrderPrice(order)
-  const isOffered = ['open', 'bidding'].includes(order.state)
+  const isOffered = UNASSIGNED_STATES.includes(order.state)
   return (
     <Column gap="xs">
       <Row wraps>
@@ -74,7 +82,7 @@ export function SiteCard({ order }) {
         <DetailRow
           icon="calendar-outline"
           label={t('order.schedule')}
-          value={formatFullSchedule(order)}
+          value={<Schedule order={order} format={formatFullSchedule} />}
         />
         <DetailRow
           icon="location-outline"
@@ -109,5 +117,4 @@ const styles = StyleSheet.create({
   mapLabel: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   details: { padding: spacing.lg },
   price: { alignItems: 'baseline', rowGap: 0 },
-  label: { minWidth: 64 },
 })

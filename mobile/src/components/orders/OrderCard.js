@@ -85,7 +85,7 @@ export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
     <Card isFlush>
       <Tappable onPress={() => router.push(`/orders/${order.id}`)} style={styles.body}>
         <Row isSpread wraps>
-          <Row>
+          <Row wraps>
             <OrderTypeBadge type={order.type} />
             {order.state === 'bidding' && <InlineCountdown order={order} />}
             {isClosed && <OrderStateBadge state={order.state} />}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { MachineThumbnail } from '@/src/components/common/Excavator'
 import { Column, Row } from '@/src/components/common/Layout'
+import { Schedule } from '@/src/components/common/RelativeTime'
 import { MutedText, Text } from '@/src/components/common/Text'
 import { colors, radii, spacing } from '@/src/config/theme'
-import { formatSchedule } from '@/src/utils/formatDates'
 import { formatWon } from '@/src/utils/formatNumbers'
 import {
   formatBucketClass,
@@ -17,7 +17,9 @@ import {
 export function OrderHeadline({ order }) {
   return (
     <Column>
-      <Text variant="heading">{formatSchedule(order)}</Text>
+      <Text variant="heading">
+        <Schedule order={order} />
+      </Text>
       <MutedText>{formatSiteAndClass(order)}</MutedText>
     </Column>
   )

@@ -2,10 +2,9 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AmountField } from '@/src/components/common/AmountField'
-import { Button } from '@/src/components/common/Button'
+import { Button, TextButton } from '@/src/components/common/Button'
 import { Field } from '@/src/components/common/Field'
-import { Column } from '@/src/components/common/Layout'
-import { ListRow, RowGroup } from '@/src/components/common/ListRow'
+import { Column, Row } from '@/src/components/common/Layout'
 import { FormBody } from '@/src/components/common/Screen'
 import { Heading } from '@/src/components/common/Text'
 import { BucketClassOptions } from '@/src/components/machines/BucketClassOptions'
@@ -43,18 +42,14 @@ export function MachineStepScreen() {
   return (
     <PostStepScreen step="machine" footer={footer}>
       <FormBody>
-        <Column gap="md">
+        <Column>
           <Heading variant="title">{t('post.machineQuestion')}</Heading>
+          <Row>
+            <TextButton label={t('guide.title')} onPress={() => setIsGuideOpen(true)} />
+          </Row>
           <Field error={errors.bucketClass}>
             <BucketClassOptions {...getFieldProps('bucketClass')} />
           </Field>
-          <RowGroup>
-            <ListRow
-              icon="help-circle-outline"
-              title={t('guide.title')}
-              onPress={() => setIsGuideOpen(true)}
-            />
-          </RowGroup>
         </Column>
         {draft.type === 'general' && (
           <Column gap="sm">

@@ -5,7 +5,6 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
-import { ErrorBoundary } from 'react-error-boundary'
 import { AppState } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -17,7 +16,7 @@ import { Toast } from '@/src/components/common/Toast'
 import { fonts } from '@/src/config/theme'
 import { endSession, restoreSession } from '@/src/session/lifecycle'
 import { useSessionStore } from '@/src/stores/sessionStore'
-import { CrashScreen } from './CrashScreen'
+import { CrashBoundary } from './CrashBoundary'
 
 const FONT_FILES = {
   ...Ionicons.font,
@@ -62,12 +61,7 @@ export function AppProviders({ apiUrl, adapters, children }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style="light" />
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={(error) => adapters.crashReporter.recordError(error)}
-              >
-                {children}
-              </ErrorBoundary>
+              <CrashBoundary>{children}</CrashBoundary>
               <Toast />
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { Stack } from 'expo-router'
+import { router, Stack } from 'expo-router'
 import { useEffect } from 'react'
 import { accountQuery } from '@/src/api/account'
 import { FallbackScreen } from '@/src/components/common/QueryFallback'
@@ -8,6 +8,7 @@ import { useRealtimeConnection } from '@/src/hooks/useRealtimeConnection'
 import { usePushNotifications } from '@/src/notifications/usePushNotifications'
 import { useSessionStore } from '@/src/stores/sessionStore'
 import { BrandHeader } from './BrandHeader'
+import { CrashBoundary } from './CrashBoundary'
 
 const STACK_OPTIONS = { headerShown: false }
 
@@ -33,15 +34,20 @@ export function RootNavigator() {
         <Stack.Screen name="setup" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="sign-in/index" />
+        <Stack.Screen name="sign-in/code" />
       </Stack.Protected>
     </Stack>
   )
+}
+
+function renderInCrashBoundary({ children }) {
+  return <CrashBoundary onRestart={() => router.dismissTo('/')}>{children}</CrashBoundary>
 }
 
 /** The screens of a signed-in account, and the services that run for as long as it is. */
 export function AccountNavigator() {
   useRealtimeConnection()
   usePushNotifications()
-  return <Stack screenOptions={STACK_OPTIONS} />
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={renderInCrashBoundary} />
 }

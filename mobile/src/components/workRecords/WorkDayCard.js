@@ -26,7 +26,7 @@ export function WorkDayCard({ day, isOperator, onOpen }) {
   return (
     <Card>
       <Row isSpread wraps>
-        <Row>
+        <Row wraps>
           <Text variant="heading">{formatDate(workDate)}</Text>
           <Badge label={t(`workRecord.statuses.${status}`)} tone={STATUS_TONES[status]} />
         </Row>
