@@ -2,6 +2,6 @@ const { defineConfig } = require('@playwright/test')
 const { createConfig } = require('./support/environment')
 
 module.exports = defineConfig({
-  ...createConfig({ name: 'e2e', apiPort: 8100, hasSeedData: false }),
+  ...createConfig({ name: 'e2e', hasSeedData: false }),
   testDir: 'flows',
 })

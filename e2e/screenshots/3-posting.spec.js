@@ -1,12 +1,8 @@
 import { openAsClient } from './arrangements'
 import { defineScreenshot, scrollToEnd } from './capture'
-import { pressButton } from '../support/phone'
+import { chooseOption, pressButton } from '../support/phone'
 
 const openHome = openAsClient('/home')
-
-function chooseOption(page, name) {
-  return page.getByRole('radio', { name }).first().click()
-}
 
 async function openMachineStep(page, t, type = 'general') {
   await pressButton(page, t('post.title'))
@@ -37,10 +33,7 @@ defineScreenshot('post-machine-invalid', openAsClient('/post/machine'), (page, t
 )
 defineScreenshot('post-guide-sheet', openAsClient('/post/machine'), async (page, t) => {
   await pressButton(page, t('guide.title'))
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: t('guide.jobs.foundation') })
-    .click()
+  await chooseOption(page, t('guide.jobs.foundation'))
   await chooseOption(page, t('guide.widths.medium'))
 })
 for (const type of ['general', 'urgent', 'monthly']) {

@@ -22,10 +22,13 @@ export function openAsNewClient(path, storage) {
   return async (market) => ({ user: await market.createClient('윤지현'), path, storage })
 }
 
-/** An operator on a remote island, who has no history and no order nearby. */
+/** An operator with no history, whom neither distance nor the Monthly poster offers an order. */
 export function openAsNewOperator(path, storage) {
   return async (market) => {
-    return { user: await market.createOperator('정기사', '울릉군 울릉읍 도동리'), path, storage }
+    const user = await market.createOperator('정기사', '울릉군 울릉읍 도동리')
+    const contractor = await market.signIn('contractor@example.com')
+    await market.request(user, 'POST', '/blocks', { blockedId: contractor.id, reason: '광고·스팸' })
+    return { user, path, storage }
   }
 }
 

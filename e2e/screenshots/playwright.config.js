@@ -1,6 +1,4 @@
 const { defineConfig } = require('@playwright/test')
 const { createConfig } = require('../support/environment')
 
-module.exports = defineConfig(
-  createConfig({ name: 'screenshots', apiPort: 8200, hasSeedData: true }),
-)
+module.exports = defineConfig(createConfig({ name: 'screenshots', hasSeedData: true }))

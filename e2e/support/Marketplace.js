@@ -3,7 +3,12 @@ import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 
 export const SITE_ADDRESS = '경기도 용인시 처인구 포곡읍 둔전리 150'
-export const NEAR_YARD_ADDRESS = '경기도 용인시 처인구 양지면 양지리 10'
+// Named for their distance from SITE_ADDRESS, which each matches to within 1 km.
+export const YARD_ADDRESSES = {
+  km10: '경기도 용인시 기흥구 신갈동 10',
+  km25: '경기도 이천시 부발읍 아미리 10',
+  km35: '경기도 여주시 월송동 10',
+}
 
 const HOUR_MS = 3_600_000
 const DAY_MS = 24 * HOUR_MS
@@ -50,7 +55,7 @@ export class Marketplace {
     return user
   }
 
-  async createOperator(displayName = '이기사', yardAddress = NEAR_YARD_ADDRESS) {
+  async createOperator(displayName = '이기사', yardAddress = YARD_ADDRESSES.km10) {
     const user = await this.createClient(displayName, { activeRole: 'operator' })
     await this.request(user, 'PUT', '/me/operator-profile', { yardAddress, yearsExperience: 7 })
     return user
@@ -117,5 +122,9 @@ export class Marketplace {
 
   async getPushes(user) {
     return (await this.request(null, 'GET', `/dev/pushes?token=${user.pushToken}`)).items
+  }
+
+  async getPushKinds(user) {
+    return (await this.getPushes(user)).map((push) => push.data.kind)
   }
 }

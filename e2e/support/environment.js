@@ -3,6 +3,9 @@ const path = require('node:path')
 const { getLaunchOptions } = require('../../scripts/chromium')
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..')
+// Metro caches the API's address inside the bundle, so every configuration uses the same ports.
+const API_PORT = 8100
+const PREVIEW_PORT = 8101
 const DEFAULT_DATABASE_URL = 'postgresql://localhost:5432/hansap_dev'
 
 /** The URL of the database `name` on the server that DATABASE_URL names. */
@@ -12,12 +15,9 @@ function getDatabaseUrl(name) {
   return url.href
 }
 
-/** A Playwright configuration whose servers listen on `apiPort` and the port after it. */
-function createConfig({ name, apiPort, hasSeedData }) {
-  const previewPort = apiPort + 1
-  const previewDirectory = `dist/${name}`
-  const apiUrl = `http://127.0.0.1:${apiPort}`
-  const previewUrl = `http://127.0.0.1:${previewPort}`
+function createConfig({ name, hasSeedData }) {
+  const apiUrl = `http://127.0.0.1:${API_PORT}`
+  const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`
   return {
     // The tests share the server's clock, and some of them move it.
     workers: 1,
@@ -41,7 +41,7 @@ function createConfig({ name, apiPort, hasSeedData }) {
         url: `${apiUrl}/health`,
         timeout: 120_000,
         env: {
-          PORT: String(apiPort),
+          PORT: String(API_PORT),
           DATABASE_URL: getDatabaseUrl(`hansap_${name}`),
           RESET_DATABASE: 'true',
           SEED_DATA: String(hasSeedData),
@@ -50,8 +50,8 @@ function createConfig({ name, apiPort, hasSeedData }) {
       },
       {
         command: [
-          `npx expo export --platform web --output-dir ${previewDirectory}`,
-          `npx sirv ${previewDirectory} --single --quiet --host 127.0.0.1 --port ${previewPort}`,
+          'npx expo export --platform web',
+          `npx sirv dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
         ].join(' && '),
         cwd: path.join(ROOT_DIRECTORY, 'dev/mobile'),
         url: previewUrl,

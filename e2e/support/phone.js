@@ -19,6 +19,8 @@ export async function openPhone(browser, user, path = '/', { storage, ...context
   return page
 }
 
+// The preview keeps covered screens in the document, so elements are selected by role. The last
+// match is the one in an open sheet.
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' }).last()
 }
@@ -27,7 +29,25 @@ export function pressButton(page, name) {
   return getButton(page, name).click()
 }
 
-/** Text on the screen in front. The preview keeps covered screens in the document, hidden. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true })
+export function chooseOption(page, name) {
+  return page.getByRole('radio', { name }).last().click()
+}
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text)
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click()
+}
+
+/** Sets a date or time field through its picker. */
+export async function pickValue(page, label, value) {
+  await pressButton(page, new RegExp(`^${label},`))
+  await page.getByRole('dialog').locator('input').fill(value)
+  await pressButton(page, 'OK')
+}
+
+export function tapPush(page, text) {
+  return page.getByTestId('system-notice').filter({ hasText: text }).click()
 }
