@@ -1,8 +1,14 @@
-import { differenceInCalendarDays, format } from 'date-fns'
+import { format } from 'date-fns'
 import { enUS } from 'date-fns/locale/en-US'
 import { ko } from 'date-fns/locale/ko'
 import { i18n } from '@/src/config/i18n'
-import { combineKoreanTime, getKoreanDate, toKoreanTime } from './koreanTime'
+import {
+  countDaysBetween,
+  getKoreanDate,
+  parseDate,
+  parseTimeOfDay,
+  toKoreanTime,
+} from './koreanTime'
 import { getServerNow } from './serverClock'
 
 const DATE_LOCALES = { ko, en: enUS }
@@ -12,23 +18,27 @@ const MINUTE_MS = 60_000
 const HOUR_MS = 60 * MINUTE_MS
 const DAY_MS = 24 * HOUR_MS
 
-/** Formats an instant in Korean time, with the pattern `dates.patterns.<patternName>`. */
-export function formatInstant(instant, patternName) {
-  return format(toKoreanTime(instant), i18n.t(`dates.patterns.${patternName}`), {
+function formatWithPattern(dateValue, patternName) {
+  return format(dateValue, i18n.t(`dates.patterns.${patternName}`), {
     locale: DATE_LOCALES[i18n.language],
   })
 }
 
+/** Formats an instant in Korean time, with the pattern `dates.patterns.<patternName>`. */
+export function formatInstant(instant, patternName) {
+  return formatWithPattern(toKoreanTime(instant), patternName)
+}
+
 export function formatDate(date, patternName = 'dayWithWeekday') {
-  return formatInstant(combineKoreanTime(date), patternName)
+  return formatWithPattern(parseDate(date), patternName)
 }
 
 export function formatTimeOfDay(timeOfDay) {
-  return formatInstant(combineKoreanTime('2000-01-01', timeOfDay), 'time')
+  return formatWithPattern(parseTimeOfDay(timeOfDay), 'time')
 }
 
 function getRelativeDayName(date) {
-  const dayCount = differenceInCalendarDays(combineKoreanTime(date), toKoreanTime(getServerNow()))
+  const dayCount = countDaysBetween(getKoreanDate(getServerNow()), date)
   const key = RELATIVE_DAY_KEYS[dayCount]
   return key && i18n.t(key)
 }

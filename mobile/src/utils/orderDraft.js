@@ -1,6 +1,12 @@
 // The Post order form's values, and their conversion from and to the API's orders.
-import { addMinutes, differenceInCalendarDays, roundToNearestMinutes } from 'date-fns'
-import { addToDate, combineKoreanTime, getKoreanDate, getKoreanTimeOfDay } from './koreanTime'
+import { addMinutes, roundToNearestMinutes } from 'date-fns'
+import {
+  addToDate,
+  countDaysBetween,
+  getKoreanDate,
+  getKoreanTimeOfDay,
+  toKoreanTime,
+} from './koreanTime'
 import { getEarliestUrgentStart, getEndDateRange, isUrgentPossible } from './orderValidation'
 
 const DEFAULT_START_TIME = '07:00'
@@ -8,7 +14,7 @@ const FORM_FILLING_MINUTES = 10
 
 function suggestUrgentStartTime(now) {
   const start = roundToNearestMinutes(
-    addMinutes(getEarliestUrgentStart(now), FORM_FILLING_MINUTES),
+    addMinutes(toKoreanTime(getEarliestUrgentStart(now)), FORM_FILLING_MINUTES),
     { nearestTo: 30, roundingMethod: 'ceil' },
   )
   return getKoreanDate(start) === getKoreanDate(now) ? getKoreanTimeOfDay(start) : '23:59'
@@ -52,10 +58,7 @@ function getRepeatSchedule(order, now) {
   const schedule = getTypeDefaults(getRepeatType(order, now), now)
   if (schedule.type === 'urgent') return schedule
   if (schedule.type === 'general') return { ...schedule, startTime: order.startTime }
-  const days = differenceInCalendarDays(
-    combineKoreanTime(order.endDate),
-    combineKoreanTime(order.workDate),
-  )
+  const days = countDaysBetween(order.workDate, order.endDate)
   const sameLengthEnd = addToDate(schedule.workDate, { days })
   const endDate = sameLengthEnd > schedule.endDate ? sameLengthEnd : schedule.endDate
   return { ...schedule, endDate, startTime: order.startTime }
