@@ -1,19 +1,25 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { format, parse } from 'date-fns'
+import { format } from 'date-fns'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 import { Button } from '@/src/components/common/Button'
 import { Sheet } from '@/src/components/common/Sheet'
 import { colors } from '@/src/config/theme'
-import { DATE_PATTERN, TIME_PATTERN } from '@/src/utils/koreanTime'
+import { DATE_PATTERN, parseDate, parseTimeOfDay, TIME_PATTERN } from '@/src/utils/koreanTime'
 
 const PATTERNS = { date: DATE_PATTERN, time: TIME_PATTERN }
 
 // The pickers show the device's zone. Reading and writing wall-clock values in that same zone
 // keeps a Korean date or time unchanged wherever the device is.
 function toPickerDate(value, mode) {
-  return parse(value, PATTERNS[mode], new Date())
+  return mode === 'date' ? parseDate(value) : parseTimeOfDay(value)
+}
+
+function clampToRange(value, range) {
+  if (range && value < range.minimum) return range.minimum
+  if (range && value > range.maximum) return range.maximum
+  return value
 }
 
 function getPickerProps({ mode, value, range }) {
@@ -33,6 +39,8 @@ function AndroidPicker(props) {
       ...getPickerProps(props),
       onValueChange: (_event, date) => onConfirm(format(date, PATTERNS[mode])),
       onDismiss,
+      // The field opens a picker again only after this one has reported its end.
+      onError: onDismiss,
     }),
   )
   useEffect(() => {
@@ -44,7 +52,8 @@ function AndroidPicker(props) {
 /** iOS draws the picker inline and reports every change, so it needs a sheet and a button. */
 function IosPicker({ mode, title, value, range, onConfirm, onDismiss }) {
   const { t, i18n } = useTranslation()
-  const [selectedValue, setSelectedValue] = useState(value)
+  // The picker shows the nearest allowed date for one outside its range, and reports no change.
+  const [selectedValue, setSelectedValue] = useState(clampToRange(value, range))
   return (
     <Sheet
       title={title}

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import MapView, { Circle } from 'react-native-maps'
 import { colors } from '@/src/config/theme'
 
@@ -13,20 +13,22 @@ export function isMapAvailable() {
 
 export function NativeSiteMap({ lat, lng }) {
   const center = { latitude: lat, longitude: lng }
+  // On Android, MapView ignores its own pointerEvents, and a tap on a lite map leaves the app.
   return (
-    <MapView
-      style={StyleSheet.absoluteFill}
-      region={{ ...center, latitudeDelta: VISIBLE_DEGREES, longitudeDelta: VISIBLE_DEGREES }}
-      liteMode
-      pointerEvents="none"
-      toolbarEnabled={false}
-    >
-      <Circle
-        center={center}
-        radius={APPROXIMATE_RADIUS_M}
-        fillColor={colors.accentOverlay}
-        strokeColor={colors.accentDark}
-      />
-    </MapView>
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        region={{ ...center, latitudeDelta: VISIBLE_DEGREES, longitudeDelta: VISIBLE_DEGREES }}
+        liteMode
+        toolbarEnabled={false}
+      >
+        <Circle
+          center={center}
+          radius={APPROXIMATE_RADIUS_M}
+          fillColor={colors.accentOverlay}
+          strokeColor={colors.accentDark}
+        />
+      </MapView>
+    </View>
   )
 }

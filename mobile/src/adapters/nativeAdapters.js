@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking'
-import { crashlyticsReporter } from './crashlyticsReporter'
+import { startCrashlytics } from './crashlyticsReporter'
 import { NativeDateTimePicker } from './NativeDateTimePicker'
 import { nativeImagePicker } from './nativeImagePicker'
 import { nativePush } from './nativePush'
@@ -13,7 +13,7 @@ export const nativeAdapters = {
   sessionStorage: secureSessionStorage,
   push: nativePush,
   billing: unavailableBilling,
-  crashReporter: crashlyticsReporter,
+  crashReporter: startCrashlytics(),
   imagePicker: nativeImagePicker,
   documents: pdfDocuments,
   openSystemSettings: Linking.openSettings,

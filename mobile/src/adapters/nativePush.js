@@ -1,5 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
+
+const HANDLED_TAP_KEY = 'hansap.handledPushId'
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -10,10 +13,13 @@ Notifications.setNotificationHandler({
   }),
 })
 
-/** Android reports "denied" before its first prompt, so whether it can ask is what counts. */
-function toPermission({ granted, canAskAgain }) {
-  if (granted) return 'granted'
-  return canAskAgain ? 'undetermined' : 'denied'
+/**
+ * On Android, `status` says whether notifications are shown, and is "denied" even before the first
+ * prompt. `granted` is only the runtime permission, which a prompt cannot improve once it is held.
+ */
+function toPermission({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted'
+  return canAskAgain && !granted ? 'undetermined' : 'denied'
 }
 
 function toDeviceToken({ data, type }) {
@@ -22,6 +28,13 @@ function toDeviceToken({ data, type }) {
 
 function getData(notification) {
   return notification.request.content.data ?? {}
+}
+
+/** Android replays the launching tap when it recreates the app from the list of recent apps. */
+async function readUnhandledResponse() {
+  const storedId = await AsyncStorage.getItem(HANDLED_TAP_KEY).catch(() => null)
+  const response = Notifications.getLastNotificationResponse()
+  return response?.notification.request.identifier === storedId ? null : response
 }
 
 /** @type {import('./context').PushNotifications} */
@@ -56,17 +69,24 @@ export const nativePush = {
   },
 
   onTap(listener) {
-    let handledId
+    let isSubscribed = true
+    let handledTapId
+
     function handleResponse({ notification }) {
+      const { identifier } = notification.request
       // The launching tap can arrive both as the last response and as an event.
-      if (handledId && notification.request.identifier === handledId) return
-      handledId = notification.request.identifier
+      if (!isSubscribed || identifier === handledTapId) return
+      handledTapId = identifier
+      AsyncStorage.setItem(HANDLED_TAP_KEY, identifier).catch(() => {})
       Notifications.clearLastNotificationResponse()
       listener(getData(notification))
     }
-    const launchResponse = Notifications.getLastNotificationResponse()
-    if (launchResponse) handleResponse(launchResponse)
+
+    readUnhandledResponse().then((response) => response && handleResponse(response))
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)
-    return () => subscription.remove()
+    return () => {
+      isSubscribed = false
+      subscription.remove()
+    }
   },
 }
