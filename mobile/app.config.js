@@ -7,15 +7,31 @@ const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON
 const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST
 
+// The template and the libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+]
+
 // Absolute, because the development project extends this file from another directory.
 const resolveImage = (name) => path.join(__dirname, 'assets/images', name)
 
-// The Firebase plugins fail without their configuration files.
+// The Firebase plugins fail without their configuration files. With one platform's file only,
+// prebuild needs --platform.
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST)
-const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+const firebasePlugins = [
+  // With Swift packages, the symbol upload of version 26.4 looks for the plist in the wrong
+  // directory and fails the build. With CocoaPods it finds the file.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+]
 
 module.exports = {
-  name: '한삽',
+  // The Xcode project takes this name, and drops Hangul from it. `locales` has the Korean name.
+  name: 'Hansap',
   slug: 'hansap',
   version,
   scheme: 'hansap',
@@ -49,13 +65,13 @@ module.exports = {
       foregroundImage: resolveImage('adaptive-icon.png'),
       monochromeImage: resolveImage('adaptive-icon-monochrome.png'),
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-image',
-    'expo-status-bar',
+    ['expo-status-bar', { style: 'light' }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
