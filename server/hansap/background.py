@@ -75,11 +75,29 @@ async def run_outbox_loop(runtime: Runtime, step: OutboxStep, stop_event: asynci
             await asyncio.wait_for(stop_event.wait(), delay_seconds)
 
 
-def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+async def run_job(runtime: Runtime, job: Job, running_tasks: set[asyncio.Task[None]]) -> None:
+    """APScheduler cancels its tasks at shutdown, but does not wait for their rollback."""
+    if task := asyncio.current_task():
+        running_tasks.add(task)
+        task.add_done_callback(running_tasks.discard)
+    try:
+        await job(runtime)
+    except asyncio.CancelledError:
+        logger.info("job_interrupted", job=job.__name__)
+    except Exception:
+        logger.exception("job_failed", job=job.__name__)
+
+
+def create_scheduler(runtime: Runtime, running_tasks: set[asyncio.Task[None]]) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, seconds in JOB_INTERVAL_SECONDS.items():
         scheduler.add_job(
-            job, "interval", [runtime], seconds=seconds, next_run_time=datetime.now(UTC)
+            run_job,
+            "interval",
+            [runtime, job, running_tasks],
+            name=job.__name__,
+            seconds=seconds,
+            next_run_time=datetime.now(UTC),
         )
     return scheduler
 
@@ -88,7 +106,8 @@ def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
 async def run_background_work(runtime: Runtime) -> AsyncIterator[None]:
     """Work until the block ends. Running push batches then finish, and running jobs roll back."""
     stop_event = asyncio.Event()
-    scheduler = create_scheduler(runtime)
+    job_tasks: set[asyncio.Task[None]] = set()
+    scheduler = create_scheduler(runtime, job_tasks)
     scheduler.start()
     loops = [
         asyncio.create_task(run_outbox_loop(runtime, step, stop_event))
@@ -100,4 +119,4 @@ async def run_background_work(runtime: Runtime) -> AsyncIterator[None]:
     finally:
         scheduler.shutdown(wait=False)
         stop_event.set()
-        await asyncio.gather(*loops)
+        await asyncio.gather(*loops, *job_tasks)

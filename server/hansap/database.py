@@ -1,32 +1,68 @@
 """Connections to PostgreSQL, and the schema migration command (`python -m hansap.database`)."""
 
+import select
+from typing import cast
+
 import alembic.command
 import alembic.config
+import psycopg
 import sqlalchemy
-from sqlalchemy import URL, NullPool, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import URL, NullPool, event, make_url
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from hansap.settings import DatabaseSettings, load_settings
 
-CONNECT_ARGUMENTS = {"connect_timeout": 5}
-POOL_TIMEOUT_SECONDS = 10
+# The TCP settings end a connection within about 20 s when the database's host stops answering.
+CONNECT_ARGUMENTS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 20_000,
+}
 
 
 def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_session_options(settings: DatabaseSettings) -> str:
+    timeout = f"{settings.database_timeout_seconds}s"
+    parameters = {
+        # A row that stays locked would otherwise take every pooled connection in turn.
+        "lock_timeout": timeout,
+        # Releases the locks of a process that froze, or whose host vanished, in a transaction.
+        "idle_in_transaction_session_timeout": timeout,
+    }
+    return " ".join(f"-c {name}={value}" for name, value in parameters.items())
+
+
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed, as at a restart.
+
+    An idle connection is readable only then. Unlike `pool_pre_ping`, this costs no round trip.
+    """
+    poller = select.poll()
+    poller.register(cast(psycopg.AsyncConnection, entry.driver_connection), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the idle connection")
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(settings.database_url),
-        connect_args=CONNECT_ARGUMENTS,
+        connect_args={**CONNECT_ARGUMENTS, "options": build_session_options(settings)},
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_timeout=settings.database_timeout_seconds,
         # Bound values include phone numbers and tokens, and exception text reaches the logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_sync_engine(database_url: str) -> sqlalchemy.Engine:

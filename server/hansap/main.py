@@ -1,5 +1,7 @@
 """The production API process: `python -m hansap.main`."""
 
+import signal
+
 import uvloop
 
 from hansap.adapters.production import open_production_adapters
@@ -12,7 +14,12 @@ from hansap.web.serving import create_http_server
 
 async def serve_api(settings: ProductionSettings) -> None:
     async with open_production_adapters(settings) as adapters:
-        await create_http_server(create_app(settings, adapters), settings).serve()
+        server = create_http_server(create_app(settings, adapters), settings)
+        # uvicorn raises the signal again after its shutdown. The default handlers would then end
+        # the process with a failure status, before the adapters close.
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            signal.signal(signal_number, server.handle_exit)
+        await server.serve()
 
 
 def main() -> None:

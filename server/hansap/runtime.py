@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from hansap.adapters.protocols import Adapters
 from hansap.database import create_engine
 from hansap.realtime.events import SocketEventQueue
-from hansap.realtime.server import create_socket_server
+from hansap.realtime.server import close_socket_server, create_socket_server
 from hansap.settings import Settings
 
 
@@ -41,5 +41,5 @@ class Runtime:
         await socket_events.publish(self.socket_server)
 
     async def close(self) -> None:
-        await self.socket_server.shutdown()
+        await close_socket_server(self.socket_server)
         await self.engine.dispose()

@@ -37,6 +37,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: DatabaseUrl
     database_pool_size: PositiveInt = 10
+    database_timeout_seconds: PositiveInt = 10
 
 
 class Settings(DatabaseSettings):
@@ -47,6 +48,8 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn | None = None
     host: str = "127.0.0.1"
     port: int = 8000
+    # The proxies whose X-Forwarded-For is trusted: addresses or networks, separated by commas.
+    forwarded_allow_ips: str = "127.0.0.1,::1"
 
     lite_price_krw: PositiveInt = 19_900
     vip_price_krw: PositiveInt = 49_900

@@ -26,6 +26,7 @@ async def run_worker(settings: ProductionSettings) -> None:
         async with run_background_work(runtime):
             logger.info("worker_started")
             await stop_event.wait()
+            logger.info("worker_stopping")
         await runtime.close()
 
 

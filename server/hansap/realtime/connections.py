@@ -3,6 +3,7 @@
 from typing import Any
 
 import socketio
+import structlog
 from sqlalchemy import delete, update
 
 from hansap.auth.sessions import load_session_user
@@ -12,6 +13,8 @@ from hansap.rate_limits import MINUTE, enforce_rate_limit
 from hansap.realtime.events import get_user_room
 from hansap.realtime.models import SocketConnection
 from hansap.runtime import Runtime
+
+logger = structlog.get_logger()
 
 
 async def enforce_socket_rate_limit(runtime: Runtime, subject: object) -> None:
@@ -63,7 +66,11 @@ def register_connection_handlers(runtime: Runtime) -> None:
             ) from None
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        await close_connection(runtime, socket_id)
+        try:
+            await close_connection(runtime, socket_id)
+        except Exception:
+            # After an exception here, python-socketio would keep the socket's state for good.
+            logger.exception("socket_record_not_deleted")
 
     runtime.socket_server.on("connect", handle_connect)
     runtime.socket_server.on("disconnect", handle_disconnect)

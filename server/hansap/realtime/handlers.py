@@ -3,8 +3,10 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar
+from uuid import uuid4
 
 from pydantic import ValidationError
+from structlog.contextvars import bound_contextvars
 
 from hansap.auth.sessions import load_session_user
 from hansap.error_conversion import convert_to_api_error, convert_validation_error
@@ -43,6 +45,10 @@ def register_event_handler(
     """
 
     async def handle_event(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
+        with bound_contextvars(request_id=uuid4().hex, socket_event=name):
+            return await build_acknowledgement(socket_id, payload)
+
+    async def build_acknowledgement(socket_id: str, payload: object) -> dict[str, Any]:
         try:
             claims = (await runtime.socket_server.get_session(socket_id))["claims"]
             await enforce_socket_rate_limit(runtime, claims.user_id)

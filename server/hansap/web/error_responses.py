@@ -9,7 +9,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from hansap.error_conversion import convert_to_api_error
-from hansap.errors import ApiError, ErrorResponse
+from hansap.errors import ApiError, ErrorResponse, InvalidInputError
 
 ResponseDescriptions = dict[int | str, dict[str, Any]]
 
@@ -50,6 +50,11 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
 
 async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
     """Answer an unknown route or method, or an unparsable body, in the API's error format."""
+    if isinstance(error.__cause__, ValueError):
+        # FastAPI reports invalid UTF-8, and an integer of thousands of digits, in this way.
+        return build_error_response(
+            InvalidInputError("body cannot be decoded", fields={"body": "json_invalid"})
+        )
     code = "not_found" if error.status_code == 404 else "malformed_request"
     return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
 

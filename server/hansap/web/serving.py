@@ -16,6 +16,7 @@ def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
             app,
             host=settings.host,
             port=settings.port,
+            forwarded_allow_ips=settings.forwarded_allow_ips,
             log_config=None,
             access_log=False,
             ws_max_size=MAX_SOCKET_PACKET_BYTES,
