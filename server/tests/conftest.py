@@ -7,15 +7,13 @@ from sqlalchemy import text
 from structlog.testing import capture_logs
 
 from hansap.app import create_app
-from hansap.migrations.metadata import metadata
 from hansap_dev.clocks import ManualClock
 from hansap_dev.fakes import Fakes
-from tests.support.databases import build_settings, open_test_database
+from tests.support.databases import build_settings, delete_all_rows, open_test_database
 from tests.support.marketplace import Marketplace
 from tests.support.sockets import SocketFactory, serve_app
 from tests.support.times import START_TIME
 
-DELETE_ALL_ROWS = "; ".join(f"DELETE FROM {table}" for table in reversed(metadata.sorted_tables))
 # The server logs these and carries on, so a test would otherwise pass over them.
 FAILURE_EVENTS = ("unhandled_error", "database_unavailable", "due_order_failed")
 
@@ -57,8 +55,7 @@ async def market(shared_app, http_client, database_url, logs):
     clock.now = START_TIME
     runtime.adapters = fakes.build_adapters(clock)
     runtime.settings = build_settings(database_url)
-    async with runtime.engine.begin() as connection:
-        await connection.execute(text(DELETE_ALL_ROWS))
+    await delete_all_rows(runtime)
     return Marketplace(runtime, http_client, clock, fakes)
 
 

@@ -6,11 +6,10 @@ from collections import Counter
 import pytest
 
 from hansap.runtime import Runtime
-from tests.support.databases import build_settings
+from tests.support.databases import USES_MANY_CONNECTIONS, build_settings
 from tests.support.responses import get_error, get_json
 
-# One test process runs these, so that only one large pool exists at a time.
-pytestmark = [pytest.mark.xdist_group("large_pool"), pytest.mark.usefixtures("large_pool")]
+pytestmark = [USES_MANY_CONNECTIONS, pytest.mark.usefixtures("large_pool")]
 
 POOL_SIZE = 40
 

@@ -56,6 +56,18 @@ class Socket:
         await self.call_event("leave", {})
         return [payload for event_name, payload in self.events if event_name == name]
 
+    async def wait_for_event(self, name, **fields):
+        """Return the payload of the first `name` event that has `fields`."""
+
+        def list_payloads():
+            return [
+                payload
+                for event_name, payload in self.events
+                if event_name == name and fields.items() <= payload.items()
+            ]
+
+        return (await wait_until(list_payloads))[0]
+
     async def wait_until_disconnected(self):
         await wait_until(lambda: not self.client.connected)
 
@@ -90,10 +102,13 @@ class SocketFactory:
         assert get_error_code(await socket.join_thread(job)) is None
         return socket
 
-    async def close_sockets(self):
+    async def disconnect_sockets(self):
         for socket in self.sockets:
             await socket.client.disconnect()
         await self.http_session.close()
+
+    async def close_sockets(self):
+        await self.disconnect_sockets()
         await wait_until(self.has_no_connections)
 
     async def has_no_connections(self):
