@@ -115,3 +115,11 @@ for (const name of ['terms', 'privacy', 'credits']) {
   defineScreenshot(`legal-${name}`, openAsNewClient(`/legal/${name}`))
 }
 defineScreenshot('not-found', openAsNewClient('/no-such-screen'))
+defineScreenshot('crash', openAsNewClient('/settings'), async (page, t) => {
+  // A name that is not a string makes its card throw.
+  await page.route('**/blocks', (route) =>
+    route.fulfill({ json: { items: [{ id: 'broken', blockedName: {} }], nextCursor: null } }),
+  )
+  await pressButton(page, t('block.listTitle'))
+  await page.getByText(t('crash.title')).waitFor()
+})

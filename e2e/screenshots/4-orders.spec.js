@@ -161,6 +161,18 @@ defineScreenshot(
 )
 
 defineScreenshot(
+  'work-record-document',
+  openOrder('client', createRecordedJob, '/work-record'),
+  async (page, t) => {
+    const documentOpened = page.waitForEvent('popup')
+    await pressButton(page, t('workRecord.share'))
+    const documentPage = await documentOpened
+    await documentPage.getByRole('heading').waitFor()
+    await page.setContent(await documentPage.content())
+  },
+)
+
+defineScreenshot(
   'post-urgent-too-late',
   async (market) => {
     await market.advanceToTimeOfDay('22:45')
