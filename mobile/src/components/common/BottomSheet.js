@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, spacing } from '@/src/config/theme'
@@ -28,6 +28,12 @@ export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRe
       offset.set(withTiming(0))
     })
 
+  // A number pad has no dismiss key, so a tap outside is often meant for the keyboard alone.
+  function handleOutsidePress() {
+    if (KeyboardController.isVisible()) KeyboardController.dismiss()
+    else onClose()
+  }
+
   return (
     <Modal
       visible={isVisible}
@@ -47,7 +53,7 @@ export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRe
           <Pressable
             aria-hidden
             focusable={false}
-            onPress={onClose}
+            onPress={handleOutsidePress}
             style={[styles.outside, { minHeight: insets.top + spacing.lg }]}
           />
           <Animated.View
