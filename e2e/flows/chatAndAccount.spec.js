@@ -2,20 +2,14 @@ import { expect } from '@playwright/test'
 import { expectNoText, expectText, test } from '../support/fixtures'
 import { chooseOption, fillField, getButton, openTab, pressButton, tapPush } from '../support/phone'
 
-async function createJob(market) {
-  const client = await market.createClient('김소장')
-  const operator = await market.createOperator('이기사')
-  return { client, operator, order: await market.createAssignedOrder(client, operator) }
-}
-
 async function sendMessage(page, text) {
   await fillField(page, 'Message', text)
   await pressButton(page, 'Send')
 }
 
 /** Starts the app again with no network, as far as the app can tell. */
-async function restartOffline(page, market) {
-  await page.route(`${market.apiUrl}/**`, (route) => route.abort())
+async function restartOffline(page, marketplace) {
+  await page.route(`${marketplace.apiUrl}/**`, (route) => route.abort())
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }))
   await page.reload()
 }
@@ -25,11 +19,11 @@ function readCache(page) {
 }
 
 test('check 9: Report & block closes the chat for both and hides the orders of the blocked user', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator, order } = await createJob(market)
-  await market.postOrder(client, { priceKrw: 880_000 })
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.postOrder(client, { priceKrw: 880_000 })
   const clientPage = await openApp(client, `/chat/${order.threadId}`)
   const operatorPage = await openApp(operator)
   await expectText(operatorPage, '₩880,000')
@@ -49,9 +43,9 @@ test('check 9: Report & block closes the chat for both and hides the orders of t
   await expectText(operatorPage, 'No orders nearby right now')
 })
 
-test('unblocking in Settings reopens the chat', async ({ market, openApp }) => {
-  const { client, operator, order } = await createJob(market)
-  await market.request(operator, 'POST', '/blocks', { blockedId: client.id, reason: '오해' })
+test('unblocking in Settings reopens the chat', async ({ marketplace, openApp }) => {
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.request(operator, 'POST', '/blocks', { blockedId: client.id, reason: '오해' })
   const clientPage = await openApp(client, `/chat/${order.threadId}`)
   await expectText(clientPage, 'This chat is closed')
   const operatorPage = await openApp(operator, '/settings/blocked')
@@ -62,10 +56,10 @@ test('unblocking in Settings reopens the chat', async ({ market, openApp }) => {
 })
 
 test('a message sent while the recipient was offline arrives after the reconnect', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator, order } = await createJob(market)
+  const { client, operator, order } = await marketplace.createJob()
   const clientPage = await openApp(client, `/chat/${order.threadId}`)
   const operatorPage = await openApp(operator, `/chat/${order.threadId}`)
   await expect(getButton(operatorPage, 'On my way')).toBeEnabled()
@@ -79,11 +73,11 @@ test('a message sent while the recipient was offline arrives after the reconnect
 })
 
 test('a chat push opens the room and switches to the role of the job', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator, order } = await createJob(market)
-  await market.request(operator, 'PATCH', '/me', { activeRole: 'client' })
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.request(operator, 'PATCH', '/me', { activeRole: 'client' })
   const operatorPage = await openApp(operator)
   await expectText(operatorPage, 'No orders yet')
   await sendMessage(await openApp(client, `/chat/${order.threadId}`), '내일 뵙겠습니다')
@@ -95,8 +89,8 @@ test('a chat push opens the room and switches to the role of the job', async ({
   await expect(operatorPage.getByRole('heading', { name: 'Nearby', exact: true })).toBeVisible()
 })
 
-test('an inbox entry opens its order', async ({ market, openApp }) => {
-  const { client } = await createJob(market)
+test('an inbox entry opens its order', async ({ marketplace, openApp }) => {
+  const { client } = await marketplace.createJob()
   const page = await openApp(client)
 
   await pressButton(page, 'Notifications, 1 unread')
@@ -106,22 +100,22 @@ test('an inbox entry opens its order', async ({ market, openApp }) => {
 })
 
 test('after a restart offline, Home shows its cached orders and posting is disabled', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client } = await createJob(market)
+  const { client } = await marketplace.createJob()
   const page = await openApp(client)
   await expect.poll(() => readCache(page)).toContain('650000')
 
-  await restartOffline(page, market)
+  await restartOffline(page, marketplace)
 
   await expectText(page, 'Offline')
   await expectText(page, '₩650,000')
   await expect(getButton(page, 'Post order')).toBeDisabled()
 })
 
-test('signing out revokes the session and erases the cache', async ({ market, openApp }) => {
-  const { client } = await createJob(market)
+test('signing out revokes the session and erases the cache', async ({ marketplace, openApp }) => {
+  const { client } = await marketplace.createJob()
   const page = await openApp(client)
   await expect.poll(() => readCache(page)).toContain('650000')
   await openTab(page, 'Settings')
@@ -131,29 +125,32 @@ test('signing out revokes the session and erases the cache', async ({ market, op
 
   await expect(getButton(page, 'Send code')).toBeVisible()
   expect(await readCache(page)).toBe('')
-  await expect(market.request(client, 'GET', '/me')).rejects.toThrow('401')
+  await expect(marketplace.request(client, 'GET', '/me')).rejects.toThrow('401')
 })
 
-test('a session that is revoked elsewhere ends in the open app', async ({ market, openApp }) => {
-  const { client, order } = await createJob(market)
+test('a session that is revoked elsewhere ends in the open app', async ({
+  marketplace,
+  openApp,
+}) => {
+  const { client, order } = await marketplace.createJob()
   const page = await openApp(client, `/chat/${order.threadId}`)
   await expect(getButton(page, 'Got it')).toBeEnabled()
 
-  await market.request(client, 'DELETE', '/auth/sessions/current')
+  await marketplace.request(client, 'DELETE', '/auth/sessions/current')
 
   await expect(getButton(page, 'Send code')).toBeVisible()
 })
 
-test('switching the role changes the tabs', async ({ market, openApp }) => {
-  const page = await openApp(await market.createClient(), '/settings')
+test('switching the role changes the tabs', async ({ marketplace, openApp }) => {
+  const page = await openApp(await marketplace.createClient(), '/settings')
 
   await chooseOption(page, 'Operator')
 
   await expect(page.getByRole('tab')).toHaveText([/Nearby/, /My jobs/, /Profile/, /Settings/])
 })
 
-test('switching the language translates the app', async ({ market, openApp }) => {
-  const page = await openApp(await market.createClient(), '/settings')
+test('switching the language translates the app', async ({ marketplace, openApp }) => {
+  const page = await openApp(await marketplace.createClient(), '/settings')
 
   await chooseOption(page, '한국어')
 
@@ -161,12 +158,12 @@ test('switching the language translates the app', async ({ market, openApp }) =>
 })
 
 test('a deleted account stays in the history of the other party without its name', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator, order } = await createJob(market)
-  await market.advanceClockTo(Date.parse(order.startsAt) + 60_000)
-  await market.performAction(client, order, 'complete')
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.advanceClockTo(Date.parse(order.startsAt) + 60_000)
+  await marketplace.performAction(client, order, 'complete')
   const operatorPage = await openApp(operator, '/settings')
 
   await pressButton(operatorPage, 'Delete account')

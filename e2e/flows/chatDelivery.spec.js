@@ -37,7 +37,7 @@ async function killServer() {
   await once(serverProcess, 'exit')
 }
 
-function connectParty(market, user, threadId) {
+function connectParty(marketplace, user, threadId) {
   const socket = io(API_URL, {
     auth: { token: user.token },
     transports: ['websocket'],
@@ -52,7 +52,7 @@ function connectParty(market, user, threadId) {
     threadId,
     lastMessageId: 0,
     fetchAfter: (afterId) =>
-      market.request(user, 'GET', `/threads/${threadId}/messages?afterId=${afterId}`),
+      marketplace.request(user, 'GET', `/threads/${threadId}/messages?afterId=${afterId}`),
     onMessages: (messages) => received.push(...messages),
   })
   return { socket, sync, received }
@@ -92,11 +92,14 @@ test.afterAll(killServer)
 
 test('500 messages arrive once each and in order, across disconnects and a server restart', async () => {
   test.slow()
-  const market = new Marketplace({ apiUrl: API_URL })
-  const users = { client: await market.createClient(), operator: await market.createOperator() }
-  const { threadId } = await market.createAssignedOrder(users.client, users.operator)
+  const marketplace = new Marketplace({ apiUrl: API_URL })
+  const users = {
+    client: await marketplace.createClient(),
+    operator: await marketplace.createOperator(),
+  }
+  const { threadId } = await marketplace.createAssignedOrder(users.client, users.operator)
   const sides = Object.keys(users)
-  const parties = sides.map((side) => connectParty(market, users[side], threadId))
+  const parties = sides.map((side) => connectParty(marketplace, users[side], threadId))
 
   await Promise.all(parties.map((party, index) => sendAllMessages(party, sides[index])))
 

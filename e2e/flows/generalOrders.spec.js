@@ -12,10 +12,10 @@ async function signInWithCode(page, phoneNumber) {
 }
 
 test('check 1: a new client posts a General order, and an operator 10 km away gets a push', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const operator = await market.createOperator('이기사', YARD_ADDRESSES.km10)
+  const operator = await marketplace.createOperator('이기사', YARD_ADDRESSES.km10)
   const page = await openApp(null)
   await signInWithCode(page, '010 4321 0001')
   await fillField(page, 'Display name', '김소장')
@@ -30,17 +30,17 @@ test('check 1: a new client posts a General order, and an operator 10 km away ge
 
   await expect(page.getByRole('heading', { name: 'Open' })).toBeVisible()
   await expect(getButton(page, /₩400,000.*Tomorrow 7:00 AM/)).toBeVisible()
-  await expectPush(market, operator, 'new_order')
+  await expectPush(marketplace, operator, 'new_order')
 })
 
 test('check 2: of two operators who accept at once, one wins and one sees "Already taken"', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const order = await market.postOrder(await market.createClient())
+  const order = await marketplace.postOrder(await marketplace.createClient())
   const pages = []
   for (const name of ['이기사', '박기사']) {
-    const page = await openApp(await market.createOperator(name), `/orders/${order.id}`)
+    const page = await openApp(await marketplace.createOperator(name), `/orders/${order.id}`)
     await pressButton(page, 'Accept')
     pages.push(page)
   }
@@ -55,10 +55,13 @@ test('check 2: of two operators who accept at once, one wins and one sees "Alrea
   expect(outcomes.sort()).toEqual(['Already taken', 'Dispatch confirmed'])
 })
 
-test('a new operator sets a yard and sees orders nearest first', async ({ market, openApp }) => {
-  const client = await market.createClient()
-  await market.postOrder(client, { siteAddress: YARD_ADDRESSES.km25, priceKrw: 700_000 })
-  await market.postOrder(client, { priceKrw: 600_000 })
+test('a new operator sets a yard and sees orders nearest first', async ({
+  marketplace,
+  openApp,
+}) => {
+  const client = await marketplace.createClient()
+  await marketplace.postOrder(client, { siteAddress: YARD_ADDRESSES.km25, priceKrw: 700_000 })
+  await marketplace.postOrder(client, { priceKrw: 600_000 })
   const page = await openApp(null)
   await signInWithCode(page, '010-4321-0002')
   await chooseOption(page, 'I am an operator')
@@ -74,11 +77,11 @@ test('a new operator sets a yard and sees orders nearest first', async ({ market
   await expect(page.getByRole('button', { name: /per day/ })).toHaveText([/₩600,000/, /₩700,000/])
 })
 
-test('an operator accepts in two taps from a push', async ({ market, openApp }) => {
-  const client = await market.createClient()
-  const page = await openApp(await market.createOperator())
+test('an operator accepts in two taps from a push', async ({ marketplace, openApp }) => {
+  const client = await marketplace.createClient()
+  const page = await openApp(await marketplace.createOperator())
   await expectText(page, 'No orders nearby right now')
-  await market.postOrder(client)
+  await marketplace.postOrder(client)
 
   await tapPush(page, 'New General order')
   await pressButton(page, 'Accept')
@@ -88,10 +91,10 @@ test('an operator accepts in two taps from a push', async ({ market, openApp }) 
 })
 
 test('an unknown address is refused, and the draft can be corrected', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const page = await openApp(await market.createClient())
+  const page = await openApp(await marketplace.createClient())
   await chooseOrderType(page, 'General')
   await chooseMachine(page, '500000')
   await fillField(page, 'Work description', '마당 정리')
@@ -104,11 +107,11 @@ test('an unknown address is refused, and the draft can be corrected', async ({
   await expectText(page, '마당 정리')
 })
 
-test('a retry after a lost response posts one order', async ({ market, openApp }) => {
-  const client = await market.createClient()
+test('a retry after a lost response posts one order', async ({ marketplace, openApp }) => {
+  const client = await marketplace.createClient()
   const page = await openApp(client)
   await page.route(
-    `${market.apiUrl}/orders`,
+    `${marketplace.apiUrl}/orders`,
     async (route) => {
       await route.fetch()
       await route.abort()
@@ -123,14 +126,14 @@ test('a retry after a lost response posts one order', async ({ market, openApp }
   await pressButton(page, 'Post this order')
 
   await expectText(page, 'Looking for an operator')
-  expect((await market.request(client, 'GET', '/me/orders')).items).toHaveLength(1)
+  expect((await marketplace.request(client, 'GET', '/me/orders')).items).toHaveLength(1)
 })
 
 test('an operator adds a machine, which shows under its trade name', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const page = await openApp(await market.createOperator())
+  const page = await openApp(await marketplace.createOperator())
   await openTab(page, 'Profile')
   await pressButton(page, 'Add machine')
   await fillField(page, 'Model', 'DX140W')

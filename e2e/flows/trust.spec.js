@@ -1,19 +1,10 @@
 import { expect } from '@playwright/test'
-import { expectNoText, expectPush, expectText, HOUR_MS, test } from '../support/fixtures'
+import { expectNoText, expectPush, expectText, test } from '../support/fixtures'
+import { HOUR_MS, PHOTO_PATH } from '../support/Marketplace'
 import { chooseOption, fillField, getButton, pressButton } from '../support/phone'
 
-const PHOTO_PATH = 'mobile/assets/images/icon.png'
-
-async function createStartedJob(market) {
-  const client = await market.createClient('김소장')
-  const operator = await market.createOperator('이기사')
-  const order = await market.createAssignedOrder(client, operator)
-  await market.advanceClockTo(Date.parse(order.startsAt) + 60_000)
-  return { client, operator, order }
-}
-
-async function createJobRatedByClient(market, openApp) {
-  const job = await createStartedJob(market)
+async function createJobRatedByClient(marketplace, openApp) {
+  const job = await marketplace.createStartedJob()
   const page = await openApp(job.client, `/orders/${job.order.id}`)
   await pressButton(page, 'Confirm complete')
   await pressButton(page, 'Complete the job')
@@ -25,18 +16,18 @@ async function createJobRatedByClient(market, openApp) {
 }
 
 test('check 8: a third strike restricts the user for 7 days and blocks posting', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const client = await market.createClient()
-  const operator = await market.createOperator()
-  const lateStart = { workDate: await market.getDate(0), startTime: '19:00' }
+  const client = await marketplace.createClient()
+  const operator = await marketplace.createOperator()
+  const lateStart = { workDate: await marketplace.getDate(0), startTime: '19:00' }
   for (let count = 0; count < 2; count++) {
-    const struckOrder = await market.createAssignedOrder(client, operator, lateStart)
-    await market.performAction(client, struckOrder, 'cancel', { reason: '일정 변경' })
+    const cancelledOrder = await marketplace.createAssignedOrder(client, operator, lateStart)
+    await marketplace.performAction(client, cancelledOrder, 'cancel', { reason: '일정 변경' })
   }
-  const order = await market.createAssignedOrder(client, operator, lateStart)
-  const endDay = new Date(await market.getDate(7)).toLocaleDateString('en-US', {
+  const order = await marketplace.createAssignedOrder(client, operator, lateStart)
+  const endDay = new Date(await marketplace.getDate(7)).toLocaleDateString('en-US', {
     month: 'short',
     day: 'numeric',
     timeZone: 'UTC',
@@ -58,10 +49,10 @@ test('check 8: a third strike restricts the user for 7 days and blocks posting',
 })
 
 test('check 10: a rating is hidden from the operator until they rate too', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { operator, order } = await createJobRatedByClient(market, openApp)
+  const { operator, order } = await createJobRatedByClient(marketplace, openApp)
   const page = await openApp(operator, `/orders/${order.id}`)
   await expectText(page, 'Hidden until you have both rated')
   await expectNoText(page, 'Skilled')
@@ -73,22 +64,22 @@ test('check 10: a rating is hidden from the operator until they rate too', async
   await expect(page.getByRole('img', { name: '5 stars' })).toBeVisible()
 })
 
-test('check 10: a rating shows once 14 days have passed', async ({ market, openApp }) => {
-  const { operator, order } = await createJobRatedByClient(market, openApp)
+test('check 10: a rating shows once 14 days have passed', async ({ marketplace, openApp }) => {
+  const { operator, order } = await createJobRatedByClient(marketplace, openApp)
 
-  await market.advanceClock(14 * 24 * HOUR_MS)
+  await marketplace.advanceClock(14 * 24 * HOUR_MS)
 
   await expectText(await openApp(operator, `/orders/${order.id}`), 'Skilled')
 })
 
 test('check 11: a licence that the admin verifies puts the badge on the bids', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const client = await market.createClient()
-  const operator = await market.createOperator()
-  const order = await market.postUrgentOrder(client)
-  await market.placeBid(operator, order, 700_000)
+  const client = await marketplace.createClient()
+  const operator = await marketplace.createOperator()
+  const order = await marketplace.postUrgentOrder(client)
+  await marketplace.placeBid(operator, order, 700_000)
   const operatorPage = await openApp(operator, '/operator/licence')
   operatorPage.once('filechooser', (chooser) => chooser.setFiles(PHOTO_PATH))
   await pressButton(operatorPage, 'Choose a photo')
@@ -98,7 +89,7 @@ test('check 11: a licence that the admin verifies puts the badge on the bids', a
   await expectText(clientPage, '₩700,000')
   await expectNoText(clientPage, 'Licensed')
 
-  market.executeSql(
+  marketplace.executeSql(
     `UPDATE operator_profiles SET licence_status = 'verified' WHERE user_id = '${operator.id}'`,
   )
 
@@ -106,8 +97,8 @@ test('check 11: a licence that the admin verifies puts the badge on the bids', a
   await expectText(clientPage, 'Licensed')
 })
 
-test('a file that is not an image is refused as a licence', async ({ market, openApp }) => {
-  const page = await openApp(await market.createOperator(), '/operator/licence')
+test('a file that is not an image is refused as a licence', async ({ marketplace, openApp }) => {
+  const page = await openApp(await marketplace.createOperator(), '/operator/licence')
   const file = { name: 'licence.png', mimeType: 'image/png', buffer: Buffer.from('not an image') }
   page.once('filechooser', (chooser) => chooser.setFiles(file))
   await pressButton(page, 'Choose a photo')
@@ -117,12 +108,12 @@ test('a file that is not an image is refused as a licence', async ({ market, ope
   await expectText(page, 'This file is not a photo we can read')
 })
 
-test('the client sees the dispute of their no-show report', async ({ market, openApp }) => {
-  const { client, operator, order } = await createStartedJob(market)
+test('the client sees the dispute of their no-show report', async ({ marketplace, openApp }) => {
+  const { client, operator, order } = await marketplace.createStartedJob()
   const clientPage = await openApp(client, `/orders/${order.id}`)
   await pressButton(clientPage, 'Report a no-show')
   await pressButton(clientPage, 'Send report')
-  await expectPush(market, operator, 'no_show_reported')
+  await expectPush(marketplace, operator, 'no_show_reported')
   const operatorPage = await openApp(operator, `/orders/${order.id}`)
 
   await pressButton(operatorPage, 'Dispute')
@@ -132,10 +123,10 @@ test('the client sees the dispute of their no-show report', async ({ market, ope
   await expectText(clientPage, '현장에 아무도 없었어요')
 })
 
-test('a job that completes by itself enters the work history', async ({ market, openApp }) => {
-  const { client } = await createStartedJob(market)
+test('a job that completes by itself enters the work history', async ({ marketplace, openApp }) => {
+  const { client } = await marketplace.createStartedJob()
 
-  await market.advanceClock(33 * HOUR_MS)
+  await marketplace.advanceClock(33 * HOUR_MS)
 
   await expect(getButton(await openApp(client, '/history'), /₩650,000/)).toBeVisible()
 })

@@ -2,17 +2,16 @@ import { test } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
 import { openAsClient, openAsNewClient, openAsNewOperator, openAsOperator } from './arrangements'
 import { defineScreenshot, scrollToEnd } from './capture'
-import { Marketplace } from '../support/Marketplace'
+import { Marketplace, PHOTO_PATH } from '../support/Marketplace'
 import { pressButton } from '../support/phone'
 
-const PHOTO_PATH = 'mobile/assets/images/icon.png'
 const LAST_URGENT_HOUR = 19
 
 // The files run in name order, because later ones move the clock past the seeded orders.
 test.beforeAll(async () => {
-  const market = new Marketplace(test.info().config.metadata)
-  const koreanHour = ((await market.advanceClock(0)).getUTCHours() + 9) % 24
-  if (koreanHour > LAST_URGENT_HOUR) await market.advanceToTimeOfDay('06:00')
+  const marketplace = new Marketplace(test.info().config.metadata)
+  const koreanHour = ((await marketplace.advanceClock(0)).getUTCHours() + 9) % 24
+  if (koreanHour > LAST_URGENT_HOUR) await marketplace.advanceToTimeOfDay('06:00')
 })
 
 const openSignedOut = () => ({ path: '/sign-in' })
@@ -25,10 +24,10 @@ async function requestCode(page, t) {
 }
 
 function openLicence(status) {
-  return async (market) => {
-    const user = await market.createOperator()
+  return async (marketplace) => {
+    const user = await marketplace.createOperator()
     const reason = status === 'rejected' ? "'사진이 흐려 면허 종류를 읽을 수 없어요.'" : 'NULL'
-    market.executeSql(`UPDATE operator_profiles SET licence_status = '${status}',
+    marketplace.executeSql(`UPDATE operator_profiles SET licence_status = '${status}',
       licence_rejection_reason = ${reason} WHERE user_id = '${user.id}'`)
     return { user, path: '/operator/licence' }
   }
@@ -49,13 +48,13 @@ defineScreenshot('setup', openSignedOut, async (page, t) => {
 defineScreenshot('profile', openAsOperator('/profile'))
 defineScreenshot('profile-end', openAsOperator('/profile'), scrollToEnd)
 defineScreenshot('profile-new', openAsNewOperator('/profile'))
-defineScreenshot('profile-of-operator', async (market) => ({
-  user: await market.createClient(),
-  path: `/users/${(await market.signIn('senior@example.com')).id}`,
+defineScreenshot('profile-of-operator', async (marketplace) => ({
+  user: await marketplace.createClient(),
+  path: `/users/${(await marketplace.signIn('senior@example.com')).id}`,
 }))
-defineScreenshot('profile-of-client', async (market) => ({
-  user: await market.createOperator(),
-  path: `/users/${(await market.signIn('contractor@example.com')).id}`,
+defineScreenshot('profile-of-client', async (marketplace) => ({
+  user: await marketplace.createOperator(),
+  path: `/users/${(await marketplace.signIn('contractor@example.com')).id}`,
 }))
 defineScreenshot('yard', openAsOperator('/operator/yard'))
 defineScreenshot('yard-discard-sheet', openAsOperator('/operator/yard'), async (page, t) => {
@@ -84,10 +83,10 @@ defineScreenshot(
 )
 
 defineScreenshot('subscription', openAsOperator('/subscription'))
-defineScreenshot('subscription-limit', async (market) => {
-  const user = await market.createOperator()
-  const period = (await market.getDate(0)).slice(0, 7)
-  market.executeSql(`UPDATE operator_profiles SET monthly_action_count = 5,
+defineScreenshot('subscription-limit', async (marketplace) => {
+  const user = await marketplace.createOperator()
+  const period = (await marketplace.getDate(0)).slice(0, 7)
+  marketplace.executeSql(`UPDATE operator_profiles SET monthly_action_count = 5,
     monthly_action_period = '${period}' WHERE user_id = '${user.id}'`)
   return { user, path: '/subscription?reason=limit' }
 })
@@ -100,15 +99,15 @@ defineScreenshot('settings-delete-sheet', openAsOperator('/settings'), (page, t)
   pressButton(page, t('deletion.open')),
 )
 defineScreenshot('settings-account', openAsClient('/settings/account'))
-defineScreenshot('settings-notifications', async (market) => {
-  const user = await market.createOperator()
-  await market.request(user, 'PATCH', '/me', { quietHours: { start: '22:00', end: '06:00' } })
+defineScreenshot('settings-notifications', async (marketplace) => {
+  const user = await marketplace.createOperator()
+  await marketplace.request(user, 'PATCH', '/me', { quietHours: { start: '22:00', end: '06:00' } })
   return { user, path: '/settings/notifications' }
 })
-defineScreenshot('blocked-users', async (market) => {
-  const user = await market.createClient()
-  const blocked = await market.createOperator('강기사')
-  await market.request(user, 'POST', '/blocks', { blockedId: blocked.id, reason: '욕설·협박' })
+defineScreenshot('blocked-users', async (marketplace) => {
+  const user = await marketplace.createClient()
+  const blocked = await marketplace.createOperator('강기사')
+  await marketplace.request(user, 'POST', '/blocks', { blockedId: blocked.id, reason: '욕설·협박' })
   return { user, path: '/settings/blocked' }
 })
 for (const name of ['terms', 'privacy', 'credits']) {

@@ -53,23 +53,23 @@ defineScreenshot(
   'home-notifications-off',
   openAsNewClient('/home', { 'hansap.development.pushPermission': 'denied' }),
 )
-defineScreenshot('home-restricted', async (market) => {
-  const user = await market.createClient()
-  const end = await market.getDate(7)
-  market.executeSql(`UPDATE users SET restricted_until = '${end}' WHERE id = '${user.id}'`)
+defineScreenshot('home-restricted', async (marketplace) => {
+  const user = await marketplace.createClient()
+  const end = await marketplace.getDate(7)
+  marketplace.executeSql(`UPDATE users SET restricted_until = '${end}' WHERE id = '${user.id}'`)
   return { user, path: '/home' }
 })
-defineScreenshot('home-long-text', async (market) => {
-  const user = await market.createClient()
-  const operator = await market.createOperator(LONG_NAME, '창원시 마산합포구 진동면 진동리')
+defineScreenshot('home-long-text', async (marketplace) => {
+  const user = await marketplace.createClient()
+  const operator = await marketplace.createOperator(LONG_NAME, '창원시 마산합포구 진동면 진동리')
   const siteAddress = '경상남도 창원시 마산합포구 진전면 오서리 1234-56'
-  await market.createAssignedOrder(user, operator, { siteAddress, priceKrw: 3_000_000 })
-  await market.postMonthlyOrder(user, { siteAddress, endDate: await market.getDate(500) })
+  await marketplace.createAssignedOrder(user, operator, { siteAddress, priceKrw: 3_000_000 })
+  await marketplace.postMonthlyOrder(user, { siteAddress, endDate: await marketplace.getDate(500) })
   return { user, path: '/home' }
 })
 
-defineScreenshot('nearby-no-yard', async (market) => ({
-  user: await market.createClient('정기사', { activeRole: 'operator' }),
+defineScreenshot('nearby-no-yard', async (marketplace) => ({
+  user: await marketplace.createClient('정기사', { activeRole: 'operator' }),
   path: '/nearby',
 }))
 defineScreenshot(
@@ -82,7 +82,7 @@ defineScreenshot('nearby-machine-sheet', openAsOperator('/nearby'), (page, t) =>
 )
 defineScreenshot(
   'jobs-bids',
-  async (market) => ({ user: await market.signIn('senior@example.com'), path: '/jobs' }),
+  async (marketplace) => ({ user: await marketplace.signIn('senior@example.com'), path: '/jobs' }),
   chooseChip('jobs.bids.title'),
 )
 defineScreenshot('jobs-posted', openAsOperator('/jobs'), chooseChip('jobs.posted.title'))
@@ -94,9 +94,9 @@ defineScreenshot(
 )
 defineScreenshot('blocked-users-empty', openAsNewClient('/settings/blocked'))
 
-async function openSeededRoom(market) {
-  const user = await signInOperator(market)
-  const { items } = await market.request(user, 'GET', '/threads')
+async function openSeededRoom(marketplace) {
+  const user = await signInOperator(marketplace)
+  const { items } = await marketplace.request(user, 'GET', '/threads')
   return { user, path: `/chat/${items.find((thread) => thread.lastMessage).id}` }
 }
 
@@ -119,12 +119,15 @@ defineScreenshot('chat-room-failed', openSeededRoom, async (page, t) => {
   await pressButton(page, t('chat.quickReplies.operator.0'))
   await page.getByText(t('chat.statuses.failed')).waitFor()
 })
-defineScreenshot('chat-room-empty', async (market) => {
-  const { client, order } = await createAssignedJob(market)
+defineScreenshot('chat-room-empty', async (marketplace) => {
+  const { client, order } = await createAssignedJob(marketplace)
   return { user: client, path: `/chat/${order.threadId}` }
 })
-defineScreenshot('chat-room-closed', async (market) => {
-  const { client, operator, order } = await createAssignedJob(market)
-  await market.request(client, 'POST', '/blocks', { blockedId: operator.id, reason: '거짓 정보' })
+defineScreenshot('chat-room-closed', async (marketplace) => {
+  const { client, operator, order } = await createAssignedJob(marketplace)
+  await marketplace.request(client, 'POST', '/blocks', {
+    blockedId: operator.id,
+    reason: '거짓 정보',
+  })
   return { user: client, path: `/chat/${order.threadId}` }
 })

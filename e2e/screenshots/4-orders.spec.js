@@ -13,79 +13,101 @@ import {
 import { defineScreenshot, scrollToEnd } from './capture'
 import { pressButton } from '../support/phone'
 
-function press(key, values) {
+function createPressStep(key, values) {
   return (page, t) => pressButton(page, t(key, values))
 }
 
-/** Adds `step(market, job)` to an arrangement. */
+/** Adds `step(marketplace, job)` to an arrangement. */
 function extendJob(createJob, step) {
-  return async (market) => {
-    const job = await createJob(market)
-    return { ...job, ...(await step(market, job)) }
+  return async (marketplace) => {
+    const job = await createJob(marketplace)
+    return { ...job, ...(await step(marketplace, job)) }
   }
 }
 
-async function createOpenOrder(market) {
-  const client = await signInClient(market)
-  const order = await market.postOrder(client, FULL_TERMS)
-  return { client, operator: await signInOperator(market), order }
+async function createOpenOrder(marketplace) {
+  const client = await signInClient(marketplace)
+  const order = await marketplace.postOrder(client, FULL_TERMS)
+  return { client, operator: await signInOperator(marketplace), order }
 }
 
-const createBidOrder = extendJob(createUrgentOrder, async (market, { operator, order }) => {
-  await market.placeBid(operator, order, 720_000)
-  const senior = await market.signIn('senior@example.com')
-  await market.placeBid(senior, order, 750_000, '브레이커 달고 바로 출발할 수 있습니다.')
-  await market.placeBid(await market.createOperator(LONG_NAME), order, 780_000)
+const createBidOrder = extendJob(createUrgentOrder, async (marketplace, { operator, order }) => {
+  await marketplace.placeBid(operator, order, 720_000)
+  const senior = await marketplace.signIn('senior@example.com')
+  await marketplace.placeBid(senior, order, 750_000, '브레이커 달고 바로 출발할 수 있습니다.')
+  await marketplace.placeBid(await marketplace.createOperator(LONG_NAME), order, 780_000)
 })
-const createLostBid = extendJob(createBidOrder, async (market, { client, order }) => {
-  const [, bid] = (await market.request(client, 'GET', `/orders/${order.id}/bids`)).items
-  await market.performAction(client, order, 'choose', { bidId: bid.id, amountKrw: bid.amountKrw })
+const createLostBid = extendJob(createBidOrder, async (marketplace, { client, order }) => {
+  const [, bid] = (await marketplace.request(client, 'GET', `/orders/${order.id}/bids`)).items
+  await marketplace.performAction(client, order, 'choose', {
+    bidId: bid.id,
+    amountKrw: bid.amountKrw,
+  })
 })
-const createTakenOrder = extendJob(createAssignedJob, async (market) => ({
-  operator: await market.createOperator(),
+const createTakenOrder = extendJob(createAssignedJob, async (marketplace) => ({
+  operator: await marketplace.createOperator(),
 }))
-const createHandover = extendJob(createAssignedJob, async (market, { operator, order }) => {
-  const handover = await market.performAction(operator, order, 'handover', { priceKrw: 600_000 })
-  await market.performAction(await market.createOperator('최기사'), handover, 'accept')
+const createHandover = extendJob(createAssignedJob, async (marketplace, { operator, order }) => {
+  const handover = await marketplace.performAction(operator, order, 'handover', {
+    priceKrw: 600_000,
+  })
+  await marketplace.performAction(await marketplace.createOperator('최기사'), handover, 'accept')
 })
-const createCancelledJob = extendJob(createAssignedJob, async (market, { operator, order }) => {
-  await market.performAction(operator, order, 'cancel', { reason: '장비 문제' })
-})
-const createRecordedJob = extendJob(createStartedJob, async (market, { operator, order }) => {
+const createCancelledJob = extendJob(
+  createAssignedJob,
+  async (marketplace, { operator, order }) => {
+    await marketplace.performAction(operator, order, 'cancel', { reason: '장비 문제' })
+  },
+)
+const createRecordedJob = extendJob(createStartedJob, async (marketplace, { operator, order }) => {
   const record = { workDate: order.workDate, hours: 8.5, note: '배수관 터파기 30m, 연장 30분' }
-  await market.performAction(operator, order, 'work-records', record)
+  await marketplace.performAction(operator, order, 'work-records', record)
 })
-const createDisputedJob = extendJob(createReportedJob, async (market, { operator, order }) => {
+const createDisputedJob = extendJob(createReportedJob, async (marketplace, { operator, order }) => {
   const reason = '6시 50분에 도착했는데 현장에 아무도 없었어요.'
-  await market.performAction(operator, order, 'no-show/dispute', { reason })
+  await marketplace.performAction(operator, order, 'no-show/dispute', { reason })
 })
-const createUpheldNoShow = extendJob(createReportedJob, async (market) => {
-  await market.advanceClock(24 * 3_600_000)
+const createUpheldNoShow = extendJob(createReportedJob, async (marketplace) => {
+  await marketplace.advanceClock(24 * 3_600_000)
 })
 const createRatedJob = extendJob(
   createCompletedJob,
-  async (market, { client, operator, order }) => {
-    await market.performAction(client, order, 'ratings', { stars: 5, tags: ['on_time', 'skilled'] })
-    await market.performAction(operator, order, 'ratings', { stars: 4, tags: ['paid_promptly'] })
+  async (marketplace, { client, operator, order }) => {
+    await marketplace.performAction(client, order, 'ratings', {
+      stars: 5,
+      tags: ['on_time', 'skilled'],
+    })
+    await marketplace.performAction(operator, order, 'ratings', {
+      stars: 4,
+      tags: ['paid_promptly'],
+    })
   },
 )
-const createExpiredOrder = extendJob(createOpenOrder, (market, { order }) =>
-  market.advanceClockTo(order.startsAt),
+const createExpiredOrder = extendJob(createOpenOrder, (marketplace, { order }) =>
+  marketplace.advanceClockTo(order.startsAt),
 )
 
 defineScreenshot('order-open-client', openOrder('client', createOpenOrder))
 defineScreenshot(
   'order-raise-sheet',
   openOrder('client', createOpenOrder),
-  press('raisePrice.open'),
+  createPressStep('raisePrice.open'),
 )
-defineScreenshot('order-cancel-sheet', openOrder('client', createOpenOrder), press('cancel.open'))
+defineScreenshot(
+  'order-cancel-sheet',
+  openOrder('client', createOpenOrder),
+  createPressStep('cancel.open'),
+)
 defineScreenshot('order-open-operator', openOrder('operator', createOpenOrder))
 defineScreenshot('order-open-operator-end', openOrder('operator', createOpenOrder), scrollToEnd)
 defineScreenshot('order-offline', openOrder('operator', createOpenOrder), (page) =>
   page.context().setOffline(true),
 )
-defineScreenshot('order-accept-sheet', openOrder('operator', createOpenOrder), press('accept.open'))
+defineScreenshot(
+  'order-accept-sheet',
+  openOrder('operator', createOpenOrder),
+  createPressStep('accept.open'),
+)
 defineScreenshot('order-taken', openOrder('operator', createTakenOrder))
 
 defineScreenshot('bids-waiting', openOrder('client', createUrgentOrder))
@@ -94,14 +116,18 @@ defineScreenshot('bids-end', openOrder('client', createBidOrder), scrollToEnd)
 defineScreenshot(
   'bids-choose-sheet',
   openOrder('client', createBidOrder),
-  press('bids.chooseOperator', { name: '이기사' }),
+  createPressStep('bids.chooseOperator', { name: '이기사' }),
 )
-defineScreenshot('bid-sheet', openOrder('operator', createUrgentOrder), press('bids.place'))
+defineScreenshot(
+  'bid-sheet',
+  openOrder('operator', createUrgentOrder),
+  createPressStep('bids.place'),
+)
 defineScreenshot('bid-placed', openOrder('operator', createBidOrder))
 defineScreenshot(
   'bid-withdraw-sheet',
   openOrder('operator', createBidOrder),
-  press('bids.withdraw'),
+  createPressStep('bids.withdraw'),
 )
 defineScreenshot('bid-lost', openOrder('operator', createLostBid))
 
@@ -111,12 +137,12 @@ defineScreenshot('job-operator-end', openOrder('operator', createAssignedJob), s
 defineScreenshot(
   'job-directions-sheet',
   openOrder('operator', createAssignedJob),
-  press('directions.open'),
+  createPressStep('directions.open'),
 )
 defineScreenshot(
   'job-handover-sheet',
   openOrder('operator', createAssignedJob),
-  press('handover.open'),
+  createPressStep('handover.open'),
 )
 defineScreenshot('job-handed-over-client', openOrder('client', createHandover))
 defineScreenshot('job-handed-over-operator', openOrder('operator', createHandover))
@@ -124,19 +150,27 @@ defineScreenshot('job-cancelled', openOrder('client', createCancelledJob))
 
 defineScreenshot('order-expired', openOrder('client', createExpiredOrder))
 defineScreenshot('job-in-progress', openOrder('client', createStartedJob))
-defineScreenshot('job-strike-sheet', openOrder('client', createStartedJob), press('cancel.open'))
+defineScreenshot(
+  'job-strike-sheet',
+  openOrder('client', createStartedJob),
+  createPressStep('cancel.open'),
+)
 defineScreenshot(
   'job-complete-sheet',
   openOrder('client', createStartedJob),
-  press('complete.open'),
+  createPressStep('complete.open'),
 )
-defineScreenshot('no-show-sheet', openOrder('client', createStartedJob), press('noShow.open'))
+defineScreenshot(
+  'no-show-sheet',
+  openOrder('client', createStartedJob),
+  createPressStep('noShow.open'),
+)
 defineScreenshot('no-show-pending-client', openOrder('client', createReportedJob))
 defineScreenshot('no-show-pending-operator', openOrder('operator', createReportedJob))
 defineScreenshot(
   'no-show-dispute-sheet',
   openOrder('operator', createReportedJob),
-  press('noShow.dispute'),
+  createPressStep('noShow.dispute'),
 )
 defineScreenshot('no-show-disputed', openOrder('client', createDisputedJob))
 defineScreenshot('no-show-upheld', openOrder('operator', createUpheldNoShow))
@@ -152,12 +186,12 @@ defineScreenshot('work-record', openOrder('client', createRecordedJob, '/work-re
 defineScreenshot(
   'work-record-edit-sheet',
   openOrder('operator', createRecordedJob, '/work-record'),
-  press('workRecord.edit'),
+  createPressStep('workRecord.edit'),
 )
 defineScreenshot(
   'work-record-confirm-sheet',
   openOrder('client', createRecordedJob, '/work-record'),
-  press('workRecord.review'),
+  createPressStep('workRecord.review'),
 )
 
 defineScreenshot(
@@ -174,9 +208,9 @@ defineScreenshot(
 
 defineScreenshot(
   'post-urgent-too-late',
-  async (market) => {
-    await market.advanceToTimeOfDay('22:45')
-    return { user: await market.createClient(), path: '/post/type' }
+  async (marketplace) => {
+    await marketplace.advanceToTimeOfDay('22:45')
+    return { user: await marketplace.createClient(), path: '/post/type' }
   },
   (page, t) => page.getByRole('radio', { name: t('order.types.urgent.title') }).click(),
 )

@@ -51,17 +51,17 @@ async function captureSizes(page, name, language) {
 /**
  * Captures one state in both languages and every size.
  *
- * `arrange(market)` returns `{ user, path, storage }`. `act(page, t, arranged)` then brings the
+ * `arrange(marketplace)` returns `{ user, path, storage }`. `act(page, t, arranged)` then brings the
  * screen into the state, once per language, so it must leave the arranged data as it was.
  */
 export function defineScreenshot(name, arrange, act) {
   test(name, async ({ browser, baseURL }, testInfo) => {
-    const market = new Marketplace(testInfo.config.metadata)
-    const arranged = await arrange(market)
+    const marketplace = new Marketplace(testInfo.config.metadata)
+    const arranged = await arrange(marketplace)
     const { user, storage } = arranged
 
     for (const [language, locale] of Object.entries(BROWSER_LOCALES)) {
-      if (user) await market.request(user, 'PATCH', '/me', { locale: language })
+      if (user) await marketplace.request(user, 'PATCH', '/me', { locale: language })
       const options = { baseURL, locale, storage, deviceScaleFactor: 2 }
       const page = await openPhone(browser, user, arranged.path, options)
       const t = i18n.getFixedT(language)
@@ -70,7 +70,7 @@ export function defineScreenshot(name, arrange, act) {
       await page
         .getByRole('progressbar', { name: t('states.loading') })
         .waitFor({ state: 'hidden' })
-      await act?.(page, t, { market, ...arranged })
+      await act?.(page, t, { marketplace, ...arranged })
       await captureSizes(page, name, language)
       await page.context().close()
     }

@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 
+export const PHOTO_PATH = 'mobile/assets/images/icon.png'
 export const SITE_ADDRESS = '경기도 용인시 처인구 포곡읍 둔전리 150'
 // Named for their distance from SITE_ADDRESS, which each matches to within 1 km.
 export const YARD_ADDRESSES = {
@@ -10,7 +11,7 @@ export const YARD_ADDRESSES = {
   km35: '경기도 여주시 월송동 10',
 }
 
-const HOUR_MS = 3_600_000
+export const HOUR_MS = 3_600_000
 const DAY_MS = 24 * HOUR_MS
 const KOREAN_OFFSET_MS = 9 * HOUR_MS
 
@@ -118,6 +119,19 @@ export class Marketplace {
 
   async createAssignedOrder(client, operator, overrides) {
     return this.performAction(operator, await this.postOrder(client, overrides), 'accept')
+  }
+
+  /** A new client and a new operator, with an order assigned between them. */
+  async createJob(overrides) {
+    const client = await this.createClient('김소장')
+    const operator = await this.createOperator('이기사')
+    return { client, operator, order: await this.createAssignedOrder(client, operator, overrides) }
+  }
+
+  async createStartedJob(overrides) {
+    const job = await this.createJob(overrides)
+    await this.advanceClockTo(Date.parse(job.order.startsAt) + HOUR_MS / 2)
+    return job
   }
 
   async getPushes(user) {

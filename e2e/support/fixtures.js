@@ -1,17 +1,15 @@
 import { test as baseTest, expect } from '@playwright/test'
-import { Marketplace } from './Marketplace'
+import { HOUR_MS, Marketplace } from './Marketplace'
 import { openPhone } from './phone'
-
-export const HOUR_MS = 3_600_000
 
 export const test = baseTest.extend({
   /** The server at 09:00 in Korea, with every earlier test's open order expired. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
-  market: async ({}, use, testInfo) => {
-    const market = new Marketplace(testInfo.config.metadata)
-    await market.advanceClock(8 * 24 * HOUR_MS)
-    await market.advanceToTimeOfDay('09:00')
-    await use(market)
+  marketplace: async ({}, use, testInfo) => {
+    const marketplace = new Marketplace(testInfo.config.metadata)
+    await marketplace.advanceClock(8 * 24 * HOUR_MS)
+    await marketplace.advanceToTimeOfDay('09:00')
+    await use(marketplace)
   },
 
   /** Opens the app in English as a user. An uncaught error in any phone fails the test. */
@@ -38,6 +36,6 @@ export async function expectNoText(page, text) {
 }
 
 /** Waits until the kinds of the pushes that `user` has received include `kind`. */
-export async function expectPush(market, user, kind) {
-  await expect.poll(() => market.getPushKinds(user)).toContain(kind)
+export async function expectPush(marketplace, user, kind) {
+  await expect.poll(() => marketplace.getPushKinds(user)).toContain(kind)
 }

@@ -18,7 +18,7 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** Runs `action`, which changes something outside React, such as a socket event. */
-export async function perform(action) {
+export async function performAction(action) {
   await act(async () => action())
   await advanceTime()
 }
@@ -32,13 +32,13 @@ export function queryButton(name) {
 }
 
 /** Presses the control with `name`. An open sheet is the last in the tree, and covers the others. */
-export async function press(name, role = 'button') {
+export async function pressButton(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1))
   await advanceTime()
 }
 
-export function choose(name) {
-  return press(name, 'radio')
+export function chooseOption(name) {
+  return pressButton(name, 'radio')
 }
 
 export async function typeText(label, text) {
@@ -58,13 +58,15 @@ export async function setSwitch(label, isOn) {
 
 /** Opens the date or time field with `label`, and confirms `value` in its picker. */
 export async function pickValue(label, value) {
-  await press(new RegExp(`^${label}, `))
+  await pressButton(new RegExp(`^${label}, `))
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', value)
   await advanceTime()
 }
 
 export function pullToRefresh() {
-  return perform(() => void screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh())
+  return performAction(
+    () => void screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh(),
+  )
 }
 
 /** Scrolls the screen's list to `offset`. FlashList's test setup makes each row 100 high. */
@@ -85,16 +87,16 @@ export async function scrollList(offset, contentHeight) {
 /** Android gives its back button to an open Modal, and otherwise to the BackHandler listeners. */
 export function pressAndroidBack() {
   const modal = screen.UNSAFE_queryAllByType(Modal).findLast((node) => node.props.visible)
-  if (modal) return perform(modal.props.onRequestClose)
-  return perform(() => DeviceEventEmitter.emit('hardwareBackPress'))
+  if (modal) return performAction(modal.props.onRequestClose)
+  return performAction(() => DeviceEventEmitter.emit('hardwareBackPress'))
 }
 
 export function setOnline(isOnline) {
-  return perform(() => emitConnection(isOnline))
+  return performAction(() => emitConnection(isOnline))
 }
 
 export function setAppState(state) {
-  return perform(() => emitAppState(state))
+  return performAction(() => emitAppState(state))
 }
 
 /** Leaves the app in the background for `durationMs`, during which its timers do not run. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { server } from './fakeServer'
-import { advanceTime, press, setOnline, t } from './interactions'
+import { advanceTime, pressButton, setOnline, t } from './interactions'
 
 const AUTOMATIC_RETRY_DELAY_MS = 1_000
 
@@ -27,7 +27,7 @@ export function testLoadingStates({ open, route, body, expectedText }) {
     expect(screen.getByText(t('errors.network_error'))).toBeVisible()
 
     server.respond(route, body)
-    await press(t('common.retry'))
+    await pressButton(t('common.retry'))
     expect(screen.getByText(expectedText)).toBeVisible()
   })
 

@@ -1,5 +1,5 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library'
-import { press, t } from '@/testing/interactions'
+import { pressButton, t } from '@/testing/interactions'
 import { NativeDateTimePicker } from './NativeDateTimePicker'
 
 const handlers = { onConfirm: jest.fn(), onDismiss: jest.fn() }
@@ -14,7 +14,7 @@ function getNativePicker() {
   return screen.UNSAFE_getByType('RNDateTimePicker')
 }
 
-function spinTo(date) {
+function setPickerDate(date) {
   fireEvent(getNativePicker(), 'change', { nativeEvent: { timestamp: date.getTime() } })
 }
 
@@ -25,22 +25,22 @@ test("shows the Korean date unchanged in the device's zone", () => {
 
 test('confirms only the last change, on the button', async () => {
   openPicker({ mode: 'time', value: '07:00' })
-  spinTo(new Date(2026, 2, 11, 8, 0))
-  spinTo(new Date(2026, 2, 11, 13, 30))
-  await press(t('common.confirm'))
+  setPickerDate(new Date(2026, 2, 11, 8, 0))
+  setPickerDate(new Date(2026, 2, 11, 13, 30))
+  await pressButton(t('common.confirm'))
   expect(handlers.onConfirm.mock.calls).toEqual([['13:30']])
 })
 
 test('confirms the date that it shows for a value outside the range', async () => {
   openPicker({ range: { minimum: '2026-05-01', maximum: '2027-05-01' } })
-  await press(t('common.confirm'))
+  await pressButton(t('common.confirm'))
   expect(handlers.onConfirm).toHaveBeenCalledWith('2026-05-01')
 })
 
 test('drops a change when it is closed', async () => {
   openPicker()
-  spinTo(new Date(2026, 2, 20))
-  await press(t('common.close'))
+  setPickerDate(new Date(2026, 2, 20))
+  await pressButton(t('common.close'))
   expect(handlers.onDismiss).toHaveBeenCalledTimes(1)
   expect(handlers.onConfirm).not.toHaveBeenCalled()
 })

@@ -3,7 +3,7 @@ import { getSession } from '@/src/stores/sessionStore'
 import { syncServerClock } from '@/src/utils/serverClock'
 import { convertAxiosError } from './errors'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 export const apiClient = create({
   timeout: REQUEST_TIMEOUT_MS,

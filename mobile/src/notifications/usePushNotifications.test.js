@@ -8,7 +8,7 @@ import {
   THREAD_ID,
 } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { perform, press, suspendApp, t } from '@/testing/interactions'
+import { performAction, pressButton, suspendApp, t } from '@/testing/interactions'
 import { adapters, renderApp, restartApp } from '@/testing/renderApp'
 import { serveRoom } from '@/testing/renderRoom'
 
@@ -17,7 +17,7 @@ const newOrderPush = { kind: 'new_order', role: 'operator', orderId: ORDER_ID }
 const operatorInClientRole = createOperatorAccount({ activeRole: 'client' })
 
 function tapPush(data) {
-  return perform(() => adapters.push.emitTap(data))
+  return performAction(() => adapters.push.emitTap(data))
 }
 
 describe('registration', () => {
@@ -28,7 +28,9 @@ describe('registration', () => {
 
   test('sends a renewed token', async () => {
     await renderApp('/')
-    await perform(() => adapters.push.emitTokenChange({ token: 'renewed', platform: 'android' }))
+    await performAction(() =>
+      adapters.push.emitTokenChange({ token: 'renewed', platform: 'android' }),
+    )
     expect(server.getBodies(TOKEN_ROUTE).at(-1).token).toBe('renewed')
   })
 
@@ -67,8 +69,8 @@ describe('a tap', () => {
     server.respond('POST /orders/{orderId}/accept', createJob())
     await renderApp('/', createOperatorAccount())
     await tapPush(newOrderPush)
-    await press('Accept')
-    await press(t('accept.confirm'))
+    await pressButton('Accept')
+    await pressButton(t('accept.confirm'))
     expect(server.getRequests('POST /orders/{orderId}/accept')).toHaveLength(1)
   })
 
@@ -76,7 +78,7 @@ describe('a tap', () => {
     await renderApp('/', operatorInClientRole)
     await tapPush(newOrderPush)
     expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
-    await press(t('common.back'))
+    await pressButton(t('common.back'))
     expect(screen).toHavePathname('/nearby')
   })
 
@@ -91,7 +93,7 @@ describe('a tap', () => {
     await renderApp('/', createOperatorAccount())
     await tapPush(newOrderPush)
     await tapPush(newOrderPush)
-    await press(t('common.back'))
+    await pressButton(t('common.back'))
     expect(screen).toHavePathname('/nearby')
   })
 
@@ -101,7 +103,7 @@ describe('a tap', () => {
     await tapPush(newOrderPush)
     server.respond('GET /orders/{orderId}', otherOffer)
     await tapPush({ ...newOrderPush, orderId: otherOffer.id })
-    await press('Accept')
+    await pressButton('Accept')
     server.hold('GET /orders/{orderId}')
     await tapPush(newOrderPush)
     expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
@@ -119,7 +121,7 @@ describe('a tap', () => {
     adapters.push.launchData = newOrderPush
     await restartApp('/')
     expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
-    await press(t('common.back'))
+    await pressButton(t('common.back'))
     expect(screen).toHavePathname('/nearby')
   })
 })

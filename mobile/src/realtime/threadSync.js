@@ -21,17 +21,17 @@ export function startThreadSync({ socket, threadId, lastMessageId, fetchAfter, o
   let queue = Promise.resolve()
 
   /** Tasks run one at a time. After a failure, the sync rejoins and fetches again. */
-  function enqueue(task) {
+  function enqueueTask(task) {
     queue = queue.then(() => isStopped || task()).catch(scheduleRetry)
     return queue
   }
 
   function scheduleRetry() {
     clearTimeout(retryTimer)
-    if (!isStopped) retryTimer = setTimeout(resume, RETRY_DELAY_MS)
+    if (!isStopped) retryTimer = setTimeout(resumeSync, RETRY_DELAY_MS)
   }
 
-  function deliver(messages) {
+  function deliverMessages(messages) {
     if (isStopped || messages.length === 0) return
     lastId = messages[messages.length - 1].id
     onMessages(messages)
@@ -41,7 +41,7 @@ export function startThreadSync({ socket, threadId, lastMessageId, fetchAfter, o
     let page
     do {
       page = await fetchAfter(lastId)
-      deliver(page.items)
+      deliverMessages(page.items)
     } while (page.nextCursor && !isStopped)
   }
 
@@ -55,21 +55,21 @@ export function startThreadSync({ socket, threadId, lastMessageId, fetchAfter, o
   }
 
   // Joining comes first, so that no message falls between the fetch and the first event.
-  function resume() {
-    if (socket.connected) enqueue(() => joinRoom().then(fetchMissedMessages))
+  function resumeSync() {
+    if (socket.connected) enqueueTask(() => joinRoom().then(fetchMissedMessages))
   }
 
   function receiveMessage(message) {
     if (message.threadId !== threadId) return Promise.resolve()
-    return enqueue(async () => {
-      if (message.id === lastId + 1) deliver([message])
+    return enqueueTask(async () => {
+      if (message.id === lastId + 1) deliverMessages([message])
       else if (message.id > lastId) await fetchMissedMessages()
     })
   }
 
-  socket.on('connect', resume)
+  socket.on('connect', resumeSync)
   socket.on('message:new', receiveMessage)
-  resume()
+  resumeSync()
 
   return {
     /** Sending the same `clientMessageId` again stores one message. */
@@ -82,7 +82,7 @@ export function startThreadSync({ socket, threadId, lastMessageId, fetchAfter, o
     stop() {
       isStopped = true
       clearTimeout(retryTimer)
-      socket.off('connect', resume)
+      socket.off('connect', resumeSync)
       socket.off('message:new', receiveMessage)
       if (socket.connected) socket.emit('leave', { threadId })
     },

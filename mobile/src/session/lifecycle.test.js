@@ -14,8 +14,8 @@ import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
 import {
   advanceTime,
-  perform,
-  press,
+  performAction,
+  pressButton,
   pullToRefresh,
   setOnline,
   t,
@@ -37,7 +37,7 @@ async function signInAsNextAccount() {
   server.respond('POST /auth/codes', { challengeId: createId(2) })
   server.respond('POST /auth/sessions', { token: 'next-token', user: nextAccount })
   await typeText(t('signIn.sms.label'), '01011112222')
-  await press(t('signIn.sendCode'))
+  await pressButton(t('signIn.sendCode'))
   await typeText(t('signIn.codeLabel'), '123456')
 }
 
@@ -58,7 +58,7 @@ describe('a stored session', () => {
   test('ends when the server closes its socket and rejects it', async () => {
     await renderApp('/')
     server.refuse('GET /me', 401, 'unauthenticated')
-    await perform(() => getSocket().disconnect('io server disconnect'))
+    await performAction(() => getSocket().disconnect('io server disconnect'))
     expect(screen).toHavePathname('/sign-in')
   })
 })
@@ -115,7 +115,7 @@ describe('the next account', () => {
     server.respond(ORDERS_ROUTE, createPage())
     server.hold('GET /threads/unread-count')
     await signInAsNextAccount()
-    await perform(release)
+    await performAction(release)
     expect(screen).toHavePathname('/home')
   })
 })

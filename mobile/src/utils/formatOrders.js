@@ -14,7 +14,7 @@ export function formatBucketClass(bucketClass, form = 'name') {
 }
 
 /** The trade's short name, such as 06W, or null when the machine has none. */
-export function getTradeName({ bucketClass, undercarriage }) {
+function getTradeName({ bucketClass, undercarriage }) {
   const sizeCode = TRADE_SIZE_CODES[bucketClass]
   return sizeCode && undercarriage ? sizeCode + TRADE_UNDERCARRIAGE_CODES[undercarriage] : null
 }

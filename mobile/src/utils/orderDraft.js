@@ -7,7 +7,12 @@ import {
   getKoreanTimeOfDay,
   toKoreanTime,
 } from './koreanTime'
-import { getEarliestUrgentStart, getEndDateRange, isUrgentPossible } from './orderValidation'
+import {
+  getEarliestUrgentStart,
+  getEndDateRange,
+  isUrgentPossible,
+  LAST_START_TIME,
+} from './orderValidation'
 
 const DEFAULT_START_TIME = '07:00'
 const FORM_FILLING_MINUTES = 10
@@ -17,7 +22,7 @@ function suggestUrgentStartTime(now) {
     addMinutes(toKoreanTime(getEarliestUrgentStart(now)), FORM_FILLING_MINUTES),
     { nearestTo: 30, roundingMethod: 'ceil' },
   )
-  return getKoreanDate(start) === getKoreanDate(now) ? getKoreanTimeOfDay(start) : '23:59'
+  return getKoreanDate(start) === getKoreanDate(now) ? getKoreanTimeOfDay(start) : LAST_START_TIME
 }
 
 /** The type, with the earliest usual schedule for it. */

@@ -5,7 +5,7 @@ import { formatDate } from './formatDates'
 import { addToDate, combineKoreanTime, getKoreanDate } from './koreanTime'
 import { validateAmount, validateLength, validateRequiredText } from './validation'
 
-const LAST_START_TIME = '23:59'
+export const LAST_START_TIME = '23:59'
 
 export function getEarliestUrgentStart(now) {
   return addMinutes(now, limits.URGENT_LEAD_MINUTES)

@@ -44,7 +44,7 @@ const TEMPLATE = `<!doctype html>
 </body>
 </html>`
 
-function translate(key, values) {
+function getDocumentText(key, values) {
   return i18n.t(`workRecord.document.${key}`, values)
 }
 
@@ -72,7 +72,7 @@ function buildFacts(order, client, operator) {
   }
   return Object.entries(values)
     .filter(([, value]) => value)
-    .map(([name, value]) => ({ label: translate(name), value }))
+    .map(([name, value]) => ({ label: getDocumentText(name), value }))
 }
 
 function buildRow(record) {
@@ -83,8 +83,8 @@ function buildRow(record) {
     note,
     isConfirmed: confirmedAt !== null,
     status: confirmedAt
-      ? translate('confirmedAt', { time: formatInstant(confirmedAt, 'dayAndTime') })
-      : translate('unconfirmed'),
+      ? getDocumentText('confirmedAt', { time: formatInstant(confirmedAt, 'dayAndTime') })
+      : getDocumentText('unconfirmed'),
   }
 }
 
@@ -93,12 +93,15 @@ export function renderWorkRecordHtml({ order, client, operator, records, now }) 
     language: i18n.language,
     title: i18n.t('workRecord.title'),
     facts: buildFacts(order, client, operator),
-    columns: ['date', 'hours', 'note', 'confirmation'].map((name) => translate(name)),
+    columns: ['date', 'hours', 'note', 'confirmation'].map((name) => getDocumentText(name)),
     rows: records.map(buildRow),
-    total: translate('total', {
+    total: getDocumentText('total', {
       hours: formatHours(records),
       confirmedHours: formatHours(records.filter((record) => record.confirmedAt)),
     }),
-    footer: translate('footer', { orderId: order.id, date: formatInstant(now, 'dayWithYear') }),
+    footer: getDocumentText('footer', {
+      orderId: order.id,
+      date: formatInstant(now, 'dayWithYear'),
+    }),
   })
 }

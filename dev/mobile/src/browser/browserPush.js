@@ -23,15 +23,15 @@ async function getPermission() {
 /** Calls `listener` with each push recorded from now on. Returns a function that stops it. */
 function pollPushes(listener) {
   let seenCount
-  async function poll() {
+  async function fetchPushes() {
     const params = { token: loadToken() }
     const page = await request('GET', '/dev/pushes', { params }).catch(() => null)
     if (!page) return
     page.items.slice(seenCount ?? page.items.length).forEach(listener)
     seenCount = page.items.length
   }
-  poll()
-  const timer = setInterval(poll, POLL_INTERVAL_MS)
+  fetchPushes()
+  const timer = setInterval(fetchPushes, POLL_INTERVAL_MS)
   return () => clearInterval(timer)
 }
 

@@ -3,9 +3,9 @@ import { CLIENT, createClientAccount, createId, createOperatorProfile } from '@/
 import { server } from '@/testing/fakeServer'
 import {
   advanceTime,
-  choose,
+  chooseOption,
   getButton,
-  press,
+  pressButton,
   pressAndroidBack,
   setOnline,
   t,
@@ -19,7 +19,7 @@ const challengeId = createId(1)
 async function requestCode() {
   await renderApp('/', null)
   await typeText(t('signIn.sms.label'), '010-1234-5678')
-  await press(t('signIn.sendCode'))
+  await pressButton(t('signIn.sendCode'))
 }
 
 async function signIn(account = createClientAccount()) {
@@ -42,16 +42,16 @@ describe('the destination step', () => {
     await renderApp('/', null)
     await advanceTime(1_000)
     server.respond('GET /auth/methods', { channels: ['email'] })
-    await press(t('common.retry'))
+    await pressButton(t('common.retry'))
     expect(screen.getByLabelText(t('signIn.email.label'))).toBeVisible()
   })
 
   test('requests a code for an e-mail address in the shown language', async () => {
     await renderApp('/', null)
-    await press('한국어')
-    await choose(t('signIn.email.channel'))
+    await pressButton('한국어')
+    await chooseOption(t('signIn.email.channel'))
     await typeText(t('signIn.email.label'), 'kim@example.com')
-    await press(t('signIn.sendCode'))
+    await pressButton(t('signIn.sendCode'))
     expect(server.getBodies('POST /auth/codes')).toEqual([
       { channel: 'email', destination: 'kim@example.com', locale: 'ko' },
     ])
@@ -71,7 +71,7 @@ describe('the destination step', () => {
 
   test('opens the privacy page without an account', async () => {
     await renderApp('/', null)
-    await press(t('legal.privacy.title'))
+    await pressButton(t('legal.privacy.title'))
     expect(screen.getByText(t('legal.privacy.sections.stored.title'))).toBeVisible()
   })
 })
@@ -99,17 +99,17 @@ describe('the code step', () => {
     server.refuse('POST /auth/sessions', 401, 'code_incorrect')
     await requestCode()
     server.respond('POST /auth/codes', { challengeId: createId(2) })
-    await press(t('signIn.resend'))
+    await pressButton(t('signIn.resend'))
     await typeText(t('signIn.codeLabel'), '000000')
     expect(server.getBodies('POST /auth/sessions')[0].challengeId).toBe(createId(2))
   })
 
   test('resends to the destination exactly as it was typed', async () => {
     await renderApp('/', null)
-    await choose(t('signIn.email.channel'))
+    await chooseOption(t('signIn.email.channel'))
     await typeText(t('signIn.email.label'), 'kim+site@example.com')
-    await press(t('signIn.sendCode'))
-    await press(t('signIn.resend'))
+    await pressButton(t('signIn.sendCode'))
+    await pressButton(t('signIn.resend'))
     expect(server.getBodies('POST /auth/codes')[1].destination).toBe('kim+site@example.com')
   })
 
@@ -130,16 +130,16 @@ describe('first-time setup', () => {
 
   test('requires a name', async () => {
     await renderApp('/', newAccount)
-    await press(t('setup.start'))
+    await pressButton(t('setup.start'))
     expect(screen.getByText(t('validation.required'))).toBeVisible()
     expect(server.getRequests('PATCH /me')).toEqual([])
   })
 
   test("saves the role and name, and opens that role's first tab", async () => {
     await renderApp('/', { ...newAccount, operatorProfile: createOperatorProfile() })
-    await choose(t('setup.operator.title'))
+    await chooseOption(t('setup.operator.title'))
     await typeText(t('account.name'), 'Park')
-    await press(t('setup.start'))
+    await pressButton(t('setup.start'))
     expect(server.getBodies('PATCH /me')).toEqual([
       { activeRole: 'operator', displayName: 'Park', locale: 'en' },
     ])

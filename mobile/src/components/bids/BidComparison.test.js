@@ -12,7 +12,14 @@ import {
 } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
-import { advanceTime, choose, perform, press, suspendApp, t } from '@/testing/interactions'
+import {
+  advanceTime,
+  chooseOption,
+  performAction,
+  pressButton,
+  suspendApp,
+  t,
+} from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { recordRenders } from '@/testing/recordRenders'
 import { renderOrder, serveOrderChange } from '@/testing/renderOrder'
@@ -66,20 +73,20 @@ test('shows "new" and no badge for a bidder without a record', async () => {
 test('shows a new bid without a manual refresh', async () => {
   await openBids([])
   server.respond(BIDS_ROUTE, createBidPage([createBid()]))
-  await perform(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
+  await performAction(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
   expect(screen.getByText('₩650,000')).toBeVisible()
 })
 
 test('asks the server for the chosen sort', async () => {
   await openBids()
-  await choose(t('bids.sorts.distance'))
+  await chooseOption(t('bids.sorts.distance'))
   expect(server.getRequests(BIDS_ROUTE).at(-1).params).toEqual({ sort: 'distance' })
 })
 
 test("opens a bidder's profile", async () => {
   server.respond('GET /users/{userId}', createProfile())
   await openBids()
-  await press(OPERATOR.displayName)
+  await pressButton(OPERATOR.displayName)
   expect(server.getRequests('GET /users/{userId}')).toMatchObject([
     { path: `/users/${OPERATOR.id}`, params: { role: 'operator' } },
   ])
@@ -89,19 +96,19 @@ describe('choosing', () => {
   test('sends the amount that the client saw, even if the bid changes meanwhile', async () => {
     serveOrderChange(CHOOSE_ROUTE, createAssignedOrder())
     await openBids()
-    await press('Choose')
+    await pressButton('Choose')
     server.respond(BIDS_ROUTE, createBidPage([createBid({ amountKrw: 900_000 })]))
-    await perform(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
-    await press(t('bids.confirmChoice'))
+    await performAction(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
+    await pressButton(t('bids.confirmChoice'))
     expect(server.getBodies(CHOOSE_ROUTE)).toEqual([{ bidId: createBid().id, amountKrw: 650_000 }])
   })
 
   test('explains a changed bid and refreshes the list', async () => {
     server.refuse(CHOOSE_ROUTE, 409, 'bid_changed')
     await openBids()
-    await press('Choose')
+    await pressButton('Choose')
     server.respond(BIDS_ROUTE, createBidPage([createBid({ amountKrw: 900_000 })]))
-    await press(t('bids.confirmChoice'))
+    await pressButton(t('bids.confirmChoice'))
     expect(screen.getByText(t('errors.bid_changed'))).toBeVisible()
     expect(screen.getByText('₩900,000')).toBeVisible()
   })

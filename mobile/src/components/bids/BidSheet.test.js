@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 import { createBid, createOffer, createSubscription, URGENT } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { press, t, typeText } from '@/testing/interactions'
+import { pressButton, t, typeText } from '@/testing/interactions'
 import { renderOrderAsOperator, serveOrderChange } from '@/testing/renderOrder'
 
 const BID_ROUTE = 'PUT /orders/{orderId}/bid'
@@ -11,10 +11,10 @@ const offerWithBid = { ...offer, ownBid: createBid(), allowedActions: ['bid', 'w
 
 async function sendBid(order, typedAmount) {
   await renderOrderAsOperator(order)
-  await press('Bid')
+  await pressButton('Bid')
   await typeText(t(`bids.amountLabels.${order.type}`), typedAmount)
   await typeText(t('bids.note'), 'Leaving now')
-  await press(t('bids.send'))
+  await pressButton(t('bids.send'))
 }
 
 beforeEach(() => serveOrderChange(BID_ROUTE, offerWithBid))
@@ -39,7 +39,7 @@ test('keeps the bid after a failed request', async () => {
 
 test('closes only the keyboard on a tap outside the sheet', async () => {
   await renderOrderAsOperator(offer)
-  await press('Bid')
+  await pressButton('Bid')
   KeyboardController.isVisible.mockReturnValueOnce(true)
   const [backdrop] = screen.UNSAFE_getAllByProps({ 'aria-hidden': true, focusable: false })
   fireEvent.press(backdrop)
@@ -49,7 +49,7 @@ test('closes only the keyboard on a tap outside the sheet', async () => {
 
 test('opens an existing bid with its amount', async () => {
   await renderOrderAsOperator(offerWithBid)
-  await press(t('bids.edit'))
+  await pressButton(t('bids.edit'))
   expect(screen.getByLabelText(t('bids.amountLabels.urgent'))).toHaveDisplayValue('650,000')
 })
 
@@ -57,8 +57,8 @@ test('withdraws a bid', async () => {
   const ownBid = createBid({ state: 'withdrawn' })
   serveOrderChange('DELETE /orders/{orderId}/bid', { ...offer, ownBid })
   await renderOrderAsOperator(offerWithBid)
-  await press(t('bids.withdraw'))
-  await press(t('bids.confirmWithdrawal'))
+  await pressButton(t('bids.withdraw'))
+  await pressButton(t('bids.confirmWithdrawal'))
   expect(screen.getByText(t('bids.outcomes.withdrawn'))).toBeVisible()
 })
 
@@ -77,8 +77,8 @@ describe('at the monthly cap', () => {
   test('returns to the intact bid after a purchase', async () => {
     server.respond('POST /subscription/receipts', createSubscription({ tier: 'lite' }))
     serveOrderChange(BID_ROUTE, offerWithBid)
-    await press(t('subscription.start', { plan: 'Lite', price: '₩19,900' }))
-    await press(t('bids.send'))
+    await pressButton(t('subscription.start', { plan: 'Lite', price: '₩19,900' }))
+    await pressButton(t('bids.send'))
     expect(server.getBodies(BID_ROUTE)[1]).toEqual({ amountKrw: 650_000, note: 'Leaving now' })
   })
 })

@@ -3,15 +3,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { getOrderQuery } from '@/src/api/orders'
-import { useBlockSheetProps } from '@/src/components/blocks/BlockSheet'
 import { MachineThumbnail } from '@/src/components/common/Excavator'
 import { HeaderButton, StackHeader } from '@/src/components/common/Header'
 import { Column } from '@/src/components/common/Layout'
-import { ListRow, RowGroup } from '@/src/components/common/ListRow'
 import { Schedule } from '@/src/components/common/RelativeTime'
-import { ActionSheet } from '@/src/components/common/Sheet'
-import { Tappable } from '@/src/components/common/Tappable'
 import { MutedText, Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { OrderStateBadge } from '@/src/components/orders/OrderBadges'
 import { colors, spacing } from '@/src/config/theme'
 import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
@@ -19,12 +16,13 @@ import { useScreenQuery } from '@/src/hooks/useScreenQuery'
 import { dialPhoneNumber } from '@/src/utils/externalLinks'
 import { formatWon } from '@/src/utils/formatNumbers'
 import { formatUserName, joinParts } from '@/src/utils/formatOrders'
+import { RoomMenu } from './RoomMenu'
 
 function OrderStrip({ thread }) {
   const { order } = thread
   const isCompactScreen = useIsCompactScreen()
   return (
-    <Tappable onPress={() => router.push(`/orders/${order.id}`)} style={styles.strip}>
+    <Touchable onPress={() => router.push(`/orders/${order.id}`)} style={styles.strip}>
       {!isCompactScreen && <MachineThumbnail bucketClass={order.bucketClass} width={52} />}
       <Column isFlexible>
         <Text variant="strong" numberOfLines={1}>
@@ -35,53 +33,7 @@ function OrderStrip({ thread }) {
         </MutedText>
       </Column>
       <OrderStateBadge state={order.state} />
-    </Tappable>
-  )
-}
-
-/** The menu turns into the report form inside one sheet: iOS cannot swap two modals at once. */
-function RoomMenu({ thread, counterpartRole, canBlock, onClose }) {
-  const { t } = useTranslation()
-  const [isReporting, setIsReporting] = useState(false)
-  const { counterpart } = thread
-  const order = { ...thread.order, agreedPriceKrw: thread.agreedPriceKrw }
-  const blockSheetProps = useBlockSheetProps({ user: counterpart, order, onClose })
-
-  function openRoute(route) {
-    onClose()
-    router.push(route)
-  }
-
-  if (isReporting) return <ActionSheet {...blockSheetProps} />
-  return (
-    <ActionSheet
-      title={formatUserName(counterpart)}
-      action={blockSheetProps.action}
-      onClose={onClose}
-    >
-      <RowGroup>
-        <ListRow
-          icon="document-text-outline"
-          title={t('chat.viewOrder')}
-          onPress={() => openRoute(`/orders/${thread.orderId}`)}
-        />
-        {!thread.isClosed && (
-          <ListRow
-            icon="person-outline"
-            title={t('chat.viewProfile')}
-            onPress={() => openRoute(`/users/${counterpart.id}?role=${counterpartRole}`)}
-          />
-        )}
-        {canBlock && (
-          <ListRow
-            icon="ban-outline"
-            title={t('block.open')}
-            isDestructive
-            onPress={() => setIsReporting(true)}
-          />
-        )}
-      </RowGroup>
-    </ActionSheet>
+    </Touchable>
   )
 }
 

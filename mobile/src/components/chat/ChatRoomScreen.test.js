@@ -16,10 +16,10 @@ import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
 import {
   advanceTime,
-  choose,
+  chooseOption,
   getButton,
-  perform,
-  press,
+  performAction,
+  pressButton,
   queryButton,
   scrollList,
   t,
@@ -41,7 +41,7 @@ function storeMessage({ text, clientMessageId }) {
 
 async function sendText(text) {
   await typeText(t('chat.placeholder'), text)
-  await press(t('chat.send'))
+  await pressButton(t('chat.send'))
 }
 
 beforeEach(() => {
@@ -75,15 +75,15 @@ describe('the room', () => {
 
   test('shows an incoming message and reports it read', async () => {
     await renderRoom()
-    await perform(() => getSocket().receive('message:new', createMessage(2)))
+    await performAction(() => getSocket().receive('message:new', createMessage(2)))
     expect(screen.getByText('Message 2')).toBeVisible()
     expect(getSocket().getPayloads('read').at(-1)).toEqual({ threadId: THREAD_ID, messageId: 2 })
   })
 
   test('is left when another screen covers it, so that pushes resume', async () => {
     await renderRoom()
-    await press(t('common.menu'))
-    await press(t('chat.viewOrder'))
+    await pressButton(t('common.menu'))
+    await pressButton(t('chat.viewOrder'))
     expect(getSocket().getPayloads('leave')).toEqual([{ threadId: THREAD_ID }])
   })
 })
@@ -94,7 +94,7 @@ describe('sending', () => {
   test('emits the trimmed text and shows it once', async () => {
     getSocket().acknowledge('message', storeMessage)
     await sendText(' 내일 봬요 ')
-    await perform(() => getSocket().receive('message:new', storedMessages.at(-1)))
+    await performAction(() => getSocket().receive('message:new', storedMessages.at(-1)))
     expect(getSocket().getPayloads('message')).toEqual([
       { threadId: THREAD_ID, text: '내일 봬요', clientMessageId: expect.any(String) },
     ])
@@ -102,7 +102,7 @@ describe('sending', () => {
   })
 
   test('emits a quick reply in one press', async () => {
-    await press(t('chat.quickReplies.client.1'))
+    await pressButton(t('chat.quickReplies.client.1'))
     expect(getSocket().getPayloads('message')[0].text).toBe(t('chat.quickReplies.client.1'))
   })
 
@@ -121,7 +121,7 @@ describe('sending', () => {
     getSocket().refuse('message', 'rate_limited')
     await sendText('Hello')
     getSocket().acknowledge('message', storeMessage)
-    await press(t('chat.resend'))
+    await pressButton(t('chat.resend'))
     const [firstPayload, secondPayload] = getSocket().getPayloads('message')
     expect(secondPayload).toEqual(firstPayload)
     expect(screen.queryByText(t('chat.statuses.failed'))).toBeNull()
@@ -130,7 +130,7 @@ describe('sending', () => {
   test('shows no failure for a stored message whose acknowledgement was lost', async () => {
     await sendText('Hello')
     const message = storeMessage(getSocket().getPayloads('message')[0])
-    await perform(() => getSocket().receive('message:new', message))
+    await performAction(() => getSocket().receive('message:new', message))
     await advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS)
     expect(screen.queryByText(t('chat.statuses.failed'))).toBeNull()
   })
@@ -144,7 +144,7 @@ describe('sending', () => {
 describe('a lost connection', () => {
   beforeEach(async () => {
     await renderRoom()
-    await perform(() => getSocket().disconnect('transport close'))
+    await performAction(() => getSocket().disconnect('transport close'))
   })
 
   test('disables sending', async () => {
@@ -155,15 +155,15 @@ describe('a lost connection', () => {
 
   test('is followed by the missed messages', async () => {
     storedMessages.push(createMessage(2))
-    await perform(() => getSocket().connect())
+    await performAction(() => getSocket().connect())
     expect(screen.getByText('Message 2')).toBeVisible()
   })
 })
 
 describe('blocking', () => {
   async function openReportForm() {
-    await press(t('common.menu'))
-    await press('Report & block')
+    await pressButton(t('common.menu'))
+    await pressButton('Report & block')
   }
 
   test('sends the reason with the order', async () => {
@@ -172,23 +172,23 @@ describe('blocking', () => {
     server.respond('POST /blocks', { ...report, id: createId(1), blockedName: null, createdAt })
     await renderRoom()
     await openReportForm()
-    await choose(t('block.reasons.0'))
-    await press(t('block.confirm'))
+    await chooseOption(t('block.reasons.0'))
+    await pressButton(t('block.confirm'))
     expect(server.getBodies('POST /blocks')).toEqual([report])
   })
 
   test("shows the report form in the menu's Modal, which iOS cannot replace in one commit", async () => {
     await renderRoom()
-    await press(t('common.menu'))
+    await pressButton(t('common.menu'))
     const menuModal = screen.UNSAFE_getByType(Modal).instance
-    await press('Report & block')
+    await pressButton('Report & block')
     expect(screen.UNSAFE_getByType(Modal).instance === menuModal).toBe(true)
   })
 
   test('closes the chat on thread:closed, and keeps its messages', async () => {
     await renderRoom()
     server.respond('GET /threads/{threadId}', createThread({ isClosed: true }))
-    await perform(() => getSocket().receive('thread:closed', { threadId: THREAD_ID }))
+    await performAction(() => getSocket().receive('thread:closed', { threadId: THREAD_ID }))
     expect(screen.getByText(t('errors.thread_closed'))).toBeVisible()
     expect(queryButton(t('chat.send'))).toBeNull()
     expect(screen.getByText('Message 1')).toBeVisible()
@@ -232,14 +232,14 @@ describe('the chat list', () => {
     server.respond('GET /threads', createPage([createThread()]))
     await renderApp('/chat')
     server.respond('GET /threads', createPage([thread]))
-    await perform(() => getSocket().receive('thread:updated', { threadId: THREAD_ID }))
+    await performAction(() => getSocket().receive('thread:updated', { threadId: THREAD_ID }))
     expect(screen.getByText('4')).toBeVisible()
   })
 
   test('joins the room that is pressed', async () => {
     server.respond('GET /threads', createPage([thread]))
     await renderApp('/chat')
-    await press(OPERATOR.displayName)
+    await pressButton(OPERATOR.displayName)
     expect(getSocket().getPayloads('join')).toEqual([{ threadId: THREAD_ID }])
   })
 })

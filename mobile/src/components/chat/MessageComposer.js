@@ -4,8 +4,8 @@ import { StyleSheet, TextInput, View } from 'react-native'
 import { Chip, ScrollingChips } from '@/src/components/common/Chip'
 import { Icon } from '@/src/components/common/Icon'
 import { Column, Row } from '@/src/components/common/Layout'
-import { Tappable } from '@/src/components/common/Tappable'
 import { MutedText, Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import limits from '@/src/config/limits.json'
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/src/config/theme'
 import { validateLength } from '@/src/utils/validation'
@@ -56,14 +56,14 @@ export function MessageComposer({ side, isConnected, onSend }) {
             onChangeText={setText}
             style={styles.input}
           />
-          <Tappable
+          <Touchable
             aria-label={t('chat.send')}
             disabled={!canSend}
             onPress={sendTypedText}
             style={[styles.sendButton, !canSend && styles.disabledButton]}
           >
             <Icon name="arrow-up" size={26} color={canSend ? colors.text : colors.textMuted} />
-          </Tappable>
+          </Touchable>
         </Row>
       </Column>
     </View>

@@ -3,8 +3,8 @@ import { colors, radii, sizes, spacing } from '@/src/config/theme'
 import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { Icon } from './Icon'
 import { layoutStyles } from './Layout'
-import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 const VARIANTS = {
   primary: { backgroundColor: colors.accent, color: colors.text },
@@ -31,7 +31,7 @@ export function Button({
   const isUnavailable = isDisabled || (isWrite && !isOnline)
   const { color, ...surface } = isUnavailable ? DISABLED_VARIANT : VARIANTS[variant]
   return (
-    <Tappable
+    <Touchable
       disabled={isUnavailable || isLoading}
       aria-busy={isLoading}
       onPress={() => onPress()}
@@ -48,26 +48,26 @@ export function Button({
       >
         {label}
       </Text>
-    </Tappable>
+    </Touchable>
   )
 }
 
 export function TextButton({ label, color = colors.text, isDisabled, onPress }) {
   return (
-    <Tappable disabled={isDisabled} onPress={() => onPress()} style={styles.touchTarget}>
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.touchTarget}>
       <Text variant="label" color={isDisabled ? colors.textMuted : color} style={styles.underlined}>
         {label}
       </Text>
-    </Tappable>
+    </Touchable>
   )
 }
 
 export function IconButton({ icon, label, size = 26, color, onPress, children, ...props }) {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.touchTarget} {...props}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.touchTarget} {...props}>
       <Icon name={icon} size={size} color={color} />
       {children}
-    </Tappable>
+    </Touchable>
   )
 }
 

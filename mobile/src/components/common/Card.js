@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native'
 import { colors, radii, sizes, spacing } from '@/src/config/theme'
 import { Icon } from './Icon'
 import { Column } from './Layout'
-import { Tappable } from './Tappable'
+import { Touchable } from './Touchable'
 
 const OPTION_PADDING = 10
 
 /** `isFlush` removes the padding, for rows or a picture that reach the card's edges. */
 export function Card({ isFlush, onPress, style, ...props }) {
   const cardStyle = [styles.card, !isFlush && styles.padded, style]
-  if (onPress) return <Tappable onPress={() => onPress()} style={cardStyle} {...props} />
+  if (onPress) return <Touchable onPress={() => onPress()} style={cardStyle} {...props} />
   return <View style={cardStyle} {...props} />
 }
 

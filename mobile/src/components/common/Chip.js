@@ -3,13 +3,13 @@ import { colors, radii, sizes, spacing } from '@/src/config/theme'
 import { toggleItem } from '@/src/utils/collections'
 import { Icon } from './Icon'
 import { Row } from './Layout'
-import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 export function Chip({ label, icon, role = 'button', isSelected, isDisabled, onPress }) {
   const color = isSelected ? colors.textOnHeader : colors.text
   return (
-    <Tappable
+    <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
@@ -20,7 +20,7 @@ export function Chip({ label, icon, role = 'button', isSelected, isDisabled, onP
         {label}
       </Text>
       {icon && <Icon name={icon} size={16} color={color} />}
-    </Tappable>
+    </Touchable>
   )
 }
 

@@ -1,17 +1,11 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, sizes, spacing } from '@/src/config/theme'
+import { goBack } from '@/src/utils/navigation'
 import { IconButton } from './Button'
 import { Column, layoutStyles, Row } from './Layout'
 import { Heading } from './Text'
-
-/** Goes back, or home when a link or a push opened this screen first. */
-export function goBack() {
-  if (router.canGoBack()) router.back()
-  else router.replace('/')
-}
 
 /** The dark block at the top of every screen: one bar, and `children` below it. */
 export function HeaderFrame({ bar, children }) {

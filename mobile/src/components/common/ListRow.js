@@ -4,8 +4,8 @@ import { colors, sizes, spacing } from '@/src/config/theme'
 import { Card } from './Card'
 import { Icon } from './Icon'
 import { Column, Divider } from './Layout'
-import { Tappable } from './Tappable'
 import { MutedText, Text } from './Text'
+import { Touchable } from './Touchable'
 
 function RowContent({ icon, title, subtitle, color }) {
   return (
@@ -29,11 +29,11 @@ export function ListRow({
   ...text
 }) {
   return (
-    <Tappable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       <RowContent {...text} color={isDestructive ? colors.danger : colors.text} />
       {trailing}
       {chevron && <Icon name={chevron} size={20} color={colors.textMuted} />}
-    </Tappable>
+    </Touchable>
   )
 }
 

@@ -6,8 +6,8 @@ import { formatDate, formatTimeOfDay } from '@/src/utils/formatDates'
 import { Field, getInputFrameStyle } from './Field'
 import { Icon } from './Icon'
 import { layoutStyles } from './Layout'
-import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 /** A date or a time, chosen with the phone's own picker. `children` are shortcuts below it. */
 export function PickerField({ mode, label, value, range, error, hint, onChange, children }) {
@@ -27,7 +27,7 @@ export function PickerField({ mode, label, value, range, error, hint, onChange, 
 
   return (
     <Field label={label} error={error} hint={hint}>
-      <Tappable
+      <Touchable
         aria-label={`${label}, ${text}`}
         onPress={openPicker}
         style={getInputFrameStyle({ error })}
@@ -40,7 +40,7 @@ export function PickerField({ mode, label, value, range, error, hint, onChange, 
           {text}
         </Text>
         <Icon name="chevron-down" size={18} color={colors.textMuted} />
-      </Tappable>
+      </Touchable>
       {children}
       {isOpen && (
         <DateTimePicker

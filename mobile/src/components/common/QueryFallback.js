@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { getErrorText, isRefusal } from '@/src/api/errors'
 import { useIsOnline } from '@/src/hooks/useIsOnline'
+import { goBack } from '@/src/utils/navigation'
 import { EmptyState } from './EmptyState'
-import { goBack } from './Header'
 import { Screen, ScrollBody } from './Screen'
 import { Skeleton } from './Skeleton'
 

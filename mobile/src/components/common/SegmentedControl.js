@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, radii, sizes, spacing } from '@/src/config/theme'
-import { Tappable } from './Tappable'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 export function SegmentedControl({ options, getLabel, value, onChange }) {
   return (
     <View role="radiogroup" style={styles.track}>
       {options.map((option) => (
-        <Tappable
+        <Touchable
           key={option}
           role="radio"
           aria-checked={option === value}
@@ -21,7 +21,7 @@ export function SegmentedControl({ options, getLabel, value, onChange }) {
           >
             {getLabel(option)}
           </Text>
-        </Tappable>
+        </Touchable>
       ))}
     </View>
   )

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/src/components/common/Card'
 import { Column, Divider, Row } from '@/src/components/common/Layout'
-import { Tappable } from '@/src/components/common/Tappable'
 import { MutedText, Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { colors, radii, spacing } from '@/src/config/theme'
 import { formatDate } from '@/src/utils/formatDates'
 import { formatWon } from '@/src/utils/formatNumbers'
@@ -39,7 +39,7 @@ export function EarningsCard({ earnings }) {
       </Column>
       <Row gap={null} role="radiogroup">
         {months.map(({ month, totalKrw }, index) => (
-          <Tappable
+          <Touchable
             key={month}
             role="radio"
             aria-checked={index === selectedIndex}
@@ -62,7 +62,7 @@ export function EarningsCard({ earnings }) {
             >
               {formatMonth(month, 'month')}
             </Text>
-          </Tappable>
+          </Touchable>
         ))}
       </Row>
       <Divider />

@@ -41,7 +41,7 @@ export const HistoryCard = memo(function HistoryCard({ order, showsPayment }) {
         <RatingCell
           label={t('rating.given')}
           rating={order.ratingGiven}
-          missingText={order.isRatingDue ? t('history.rateNow') : '–'}
+          missingText={order.isRatingDue ? t('history.notRated') : '–'}
         />
         <RatingCell label={t('rating.received')} rating={order.ratingReceived} missingText="–" />
       </Row>

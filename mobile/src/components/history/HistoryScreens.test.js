@@ -7,7 +7,7 @@ import {
   createRating,
 } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, t } from '@/testing/interactions'
+import { chooseOption, t } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { renderApp } from '@/testing/renderApp'
 
@@ -57,12 +57,12 @@ describe("the operator's history", () => {
   })
 
   test('shows the earnings of the pressed month', async () => {
-    await choose(/^February 2026/)
+    await chooseOption(/^February 2026/)
     expect(screen.getByText('₩1,950,000')).toBeVisible()
   })
 
   test('asks the server for unpaid jobs only', async () => {
-    await choose(t('history.filters.unpaid'))
+    await chooseOption(t('history.filters.unpaid'))
     const { params } = server.getRequests(HISTORY_ROUTE).at(-1)
     expect(params).toEqual({ role: 'operator', unpaid: true })
   })

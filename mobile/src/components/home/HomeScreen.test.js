@@ -13,8 +13,8 @@ import { getSocket } from '@/testing/fakeSocket'
 import {
   advanceTime,
   getButton,
-  perform,
-  press,
+  performAction,
+  pressButton,
   pullToRefresh,
   setOnline,
   suspendApp,
@@ -58,7 +58,7 @@ test('opens the order that is pressed', async () => {
   serveOrders([createOrder()])
   server.respond('GET /orders/{orderId}', createOrder())
   await renderApp('/home')
-  await press('₩400,000')
+  await pressButton('₩400,000')
   expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
 })
 
@@ -77,7 +77,7 @@ test('disables Post order while offline', async () => {
 describe('refreshing', () => {
   test.each([
     ['a pull', pullToRefresh],
-    ['an order:updated event', () => perform(() => getSocket().receive('order:updated', {}))],
+    ['an order:updated event', () => performAction(() => getSocket().receive('order:updated', {}))],
     ['a return from the background', () => suspendApp(60_000)],
     ['a reconnect', () => setOnline(false).then(() => setOnline(true))],
   ])('shows a new order after %s', async (_trigger, refresh) => {
@@ -124,7 +124,7 @@ describe('the notification permission banner', () => {
   test('leads to the system settings after a denial', async () => {
     adapters.push.permission = 'denied'
     await renderApp('/home')
-    await press(t('pushBanner.enable'))
+    await pressButton(t('pushBanner.enable'))
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1)
   })
 
@@ -132,7 +132,7 @@ describe('the notification permission banner', () => {
     adapters.push.permission = 'undetermined'
     await renderApp('/home')
     adapters.push.permission = 'granted'
-    await press(t('pushBanner.enable'))
+    await pressButton(t('pushBanner.enable'))
     expect(screen.queryByText(t('pushBanner.title'))).toBeNull()
   })
 

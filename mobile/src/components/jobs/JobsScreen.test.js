@@ -10,7 +10,7 @@ import {
   URGENT,
 } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, press, t } from '@/testing/interactions'
+import { chooseOption, pressButton, t } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { renderApp } from '@/testing/renderApp'
 
@@ -32,7 +32,7 @@ testLoadingStates({
 
 test.each(['assigned', 'bids', 'posted', 'past'])('has an empty state for %s', async (listName) => {
   await renderJobs()
-  await choose(t(`jobs.${listName}.title`))
+  await chooseOption(t(`jobs.${listName}.title`))
   expect(screen.getByText(t(`jobs.${listName}.empty`))).toBeVisible()
 })
 
@@ -47,7 +47,7 @@ test('marks each day of a Monthly job on the week strip', async () => {
 test('shows only the jobs of the pressed day', async () => {
   server.respond('GET /me/jobs', createPage([createJob()]))
   await renderJobs()
-  await press(t('jobs.freeDay', { date: 'Thu, Mar 12' }), 'checkbox')
+  await pressButton(t('jobs.freeDay', { date: 'Thu, Mar 12' }), 'checkbox')
   expect(screen.getByText(t('jobs.day.empty'))).toBeVisible()
 })
 
@@ -55,7 +55,7 @@ test("shows a bid's outcome", async () => {
   const bid = createBid({ state: 'lost', order: createOffer(URGENT) })
   server.respond('GET /me/bids', createPage([bid]))
   await renderJobs()
-  await choose(t('jobs.bids.title'))
+  await chooseOption(t('jobs.bids.title'))
   expect(screen.getByText(t('bids.states.lost'))).toBeVisible()
 })
 
@@ -64,7 +64,7 @@ test('lists the orders that were posted as an operator', async () => {
     createPage(params.posterRole === 'operator' ? [createOrder()] : []),
   )
   await renderJobs()
-  await choose(t('jobs.posted.title'))
+  await chooseOption(t('jobs.posted.title'))
   expect(screen.getByText('₩400,000')).toBeVisible()
 })
 
@@ -73,7 +73,7 @@ test('prompts for a rating that is due', async () => {
   server.respond('GET /me/jobs', ({ params }) => createPage(params.phase === 'past' ? [job] : []))
   server.respond('GET /orders/{orderId}', job)
   await renderJobs()
-  await choose(t('jobs.past.title'))
-  await press(t('rating.rate'))
+  await chooseOption(t('jobs.past.title'))
+  await pressButton(t('rating.rate'))
   expect(screen).toHavePathname(`/orders/${job.id}/rate`)
 })

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/src/components/common/Card'
-import { Tappable } from '@/src/components/common/Tappable'
 import { Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { colors, radii, spacing } from '@/src/config/theme'
 import { useServerNow } from '@/src/hooks/useServerNow'
 import { formatDate } from '@/src/utils/formatDates'
@@ -27,7 +27,7 @@ export function WeekStrip({ jobs, selectedDate, onSelect }) {
         const isBooked = jobs.some((job) => isBookedOn(job, date))
         const isSelected = date === selectedDate
         return (
-          <Tappable
+          <Touchable
             key={date}
             role="checkbox"
             aria-checked={isSelected}
@@ -48,7 +48,7 @@ export function WeekStrip({ jobs, selectedDate, onSelect }) {
                 {Number(date.slice(-2))}
               </Text>
             </View>
-          </Tappable>
+          </Touchable>
         )
       })}
     </Card>

@@ -5,8 +5,8 @@ import { subscriptionQuery } from '@/src/api/subscription'
 import { Icon } from '@/src/components/common/Icon'
 import { layoutStyles, Row } from '@/src/components/common/Layout'
 import { TabHeader } from '@/src/components/common/TabHeader'
-import { Tappable } from '@/src/components/common/Tappable'
 import { Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { formatUsage } from '@/src/components/subscription/formatUsage'
 import limits from '@/src/config/limits.json'
 import { colors, sizes, spacing } from '@/src/config/theme'
@@ -18,7 +18,7 @@ export function NearbyHeader({ yardDistrict }) {
   return (
     <TabHeader title={t('tabs.nearby')}>
       <Row isSpread style={styles.bar}>
-        <Tappable onPress={() => router.push('/operator/yard')} style={[styles.link, styles.yard]}>
+        <Touchable onPress={() => router.push('/operator/yard')} style={[styles.link, styles.yard]}>
           <Icon name="location" size={16} color={colors.accent} />
           <Text
             variant="secondary"
@@ -28,13 +28,13 @@ export function NearbyHeader({ yardDistrict }) {
           >
             {t('nearby.yard', { district: yardDistrict, radius: limits.DISPATCH_RADIUS_KM })}
           </Text>
-        </Tappable>
+        </Touchable>
         {subscription && (
-          <Tappable onPress={() => router.push('/subscription')} style={styles.link}>
+          <Touchable onPress={() => router.push('/subscription')} style={styles.link}>
             <Text variant="label" color={colors.textOnHeader}>
               {formatUsage(subscription)}
             </Text>
-          </Tappable>
+          </Touchable>
         )}
       </Row>
     </TabHeader>

@@ -11,9 +11,9 @@ import {
 import { server } from '@/testing/fakeServer'
 import {
   advanceTime,
-  choose,
-  perform,
-  press,
+  chooseOption,
+  performAction,
+  pressButton,
   scrollList,
   suspendApp,
   t,
@@ -48,7 +48,7 @@ test('says when no order is nearby', async () => {
 test('leads an operator without a yard to its form', async () => {
   const operatorProfile = createOperatorProfile({ yardAddress: null, yardDistrict: null })
   await renderApp('/', createOperatorAccount({ operatorProfile }))
-  await press(t('yard.set'))
+  await pressButton(t('yard.set'))
   expect(screen).toHavePathname('/operator/yard')
   expect(server.getRequests(NEARBY_ROUTE)).toEqual([])
 })
@@ -60,9 +60,9 @@ test("shows this month's usage", async () => {
 
 test('sends the type and class filters', async () => {
   await renderNearby()
-  await choose(t('order.types.urgent.name'))
-  await press(t('order.machine'))
-  await choose(t('machines.classes.large.name'))
+  await chooseOption(t('order.types.urgent.name'))
+  await pressButton(t('order.machine'))
+  await chooseOption(t('machines.classes.large.name'))
   const { params } = server.getRequests(NEARBY_ROUTE).at(-1)
   expect(params).toEqual({ type: 'urgent', bucketClass: '1.0' })
 })
@@ -70,15 +70,15 @@ test('sends the type and class filters', async () => {
 test('clears filters that match nothing', async () => {
   server.respond(NEARBY_ROUTE, ({ params }) => createPage(params.type ? [] : [createOffer()]))
   await renderNearby()
-  await choose(t('order.types.monthly.name'))
-  await press(t('nearby.clearFilters'))
+  await chooseOption(t('order.types.monthly.name'))
+  await pressButton(t('nearby.clearFilters'))
   expect(screen.getByText('10 km')).toBeVisible()
 })
 
 test('shows the order of a push that arrives in the foreground', async () => {
   await renderNearby()
   server.respond(NEARBY_ROUTE, createPage([createOffer()]))
-  await perform(() => adapters.push.emitReceive({ kind: 'new_order' }))
+  await performAction(() => adapters.push.emitReceive({ kind: 'new_order' }))
   expect(screen.getByText('10 km')).toBeVisible()
 })
 

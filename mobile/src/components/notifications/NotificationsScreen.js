@@ -36,13 +36,13 @@ const NotificationCard = memo(function NotificationCard({ notification }) {
   const { icon, tone } = APPEARANCES.find(({ pattern }) => pattern.test(kind))
   const reading = useAction(() => markNotificationsRead(id))
 
-  function open() {
+  function handlePress() {
     if (!isRead) reading.run()
     openNotification(notification)
   }
 
   return (
-    <Card onPress={open} style={!isRead && styles.unread}>
+    <Card onPress={handlePress} style={!isRead && styles.unread}>
       <Row gap="md" style={layoutStyles.topAligned}>
         <IconCircle icon={icon} tone={tone} />
         <Column isFlexible>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { createId, createOrder, createPage, NOW, ORDER_ID } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
-import { perform, press, t } from '@/testing/interactions'
+import { performAction, pressButton, t } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { renderApp } from '@/testing/renderApp'
 
@@ -40,20 +40,20 @@ test('says when there is no notification', async () => {
 test('shows a new notification as it arrives', async () => {
   await openInbox([])
   server.respond(LIST_ROUTE, createPage([notification]))
-  await perform(() => getSocket().receive('notification:new', {}))
+  await performAction(() => getSocket().receive('notification:new', {}))
   expect(screen.getByText(notification.title)).toBeVisible()
 })
 
 test('opens the pressed notification and marks it read', async () => {
   server.respond('GET /orders/{orderId}', createOrder())
   await openInbox([notification])
-  await press(notification.title)
+  await pressButton(notification.title)
   expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
   expect(server.getBodies(READ_ROUTE)).toEqual([{ notificationId: notification.id }])
 })
 
 test('marks all read', async () => {
   await openInbox([notification])
-  await press(t('notifications.readAll'))
+  await pressButton(t('notifications.readAll'))
   expect(server.getBodies(READ_ROUTE)).toEqual([{}])
 })

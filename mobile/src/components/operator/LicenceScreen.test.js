@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import limits from '@/src/config/limits.json'
 import { createOperatorAccount, createOperatorProfile } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { advanceTime, getButton, perform, press, t } from '@/testing/interactions'
+import { advanceTime, getButton, performAction, pressButton, t } from '@/testing/interactions'
 import { adapters, renderApp, serveAccount } from '@/testing/renderApp'
 
 const UPLOAD_ROUTE = 'PUT /me/licence'
@@ -16,12 +16,12 @@ function createAccount(licence) {
 async function pickPhoto(result) {
   adapters.imagePicker.pickPhoto.mockResolvedValue(result)
   await renderApp('/operator/licence', createAccount())
-  await press(t('licence.pick'))
+  await pressButton(t('licence.pick'))
 }
 
 async function uploadPhoto(result = photo) {
   await pickPhoto(result)
-  await press(t('licence.upload'))
+  await pressButton(t('licence.upload'))
 }
 
 test('asks for no photo access on opening', async () => {
@@ -33,14 +33,14 @@ test('asks for no photo access on opening', async () => {
 test('leads to the system settings when photo access is denied', async () => {
   await pickPhoto({ status: 'denied' })
   expect(screen.getByText(t('licence.deniedTitle'))).toBeVisible()
-  await press(t('tabs.settings'))
+  await pressButton(t('tabs.settings'))
   expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1)
 })
 
 test('keeps the chosen photo when a second pick is cancelled', async () => {
   await pickPhoto(photo)
   adapters.imagePicker.pickPhoto.mockResolvedValue({ status: 'cancelled' })
-  await press(t('licence.pickAnother'))
+  await pressButton(t('licence.pickAnother'))
   expect(getButton(t('licence.upload'))).toBeEnabled()
 })
 
@@ -60,7 +60,9 @@ test('shows the progress of an upload that takes longer than other calls', async
   server.hold(UPLOAD_ROUTE)
   await uploadPhoto()
   await advanceTime(20_000)
-  await perform(() => server.getRequests(UPLOAD_ROUTE)[0].reportUploadProgress({ progress: 0.4 }))
+  await performAction(() =>
+    server.getRequests(UPLOAD_ROUTE)[0].reportUploadProgress({ progress: 0.4 }),
+  )
   expect(screen.getByText(t('licence.uploading', { percent: 40 }))).toBeVisible()
 })
 

@@ -6,7 +6,7 @@ import {
   createProfile,
 } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, press, t, typeText } from '@/testing/interactions'
+import { chooseOption, pressButton, t, typeText } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { renderApp } from '@/testing/renderApp'
 
@@ -25,17 +25,17 @@ function renderProfile() {
 async function addMachine(typedYear) {
   serveEquipment([])
   await renderProfile()
-  await press(t('equipment.add'))
+  await pressButton(t('equipment.add'))
   await typeText(t('equipment.model'), 'DX140W')
   await typeText(t('equipment.year'), typedYear)
-  await choose(t('machines.undercarriages.wheeled'))
-  await press(t('common.save'))
+  await chooseOption(t('machines.undercarriages.wheeled'))
+  await pressButton(t('common.save'))
 }
 
 async function openMachine() {
   serveEquipment([createEquipment()])
   await renderProfile()
-  await press(/DX140W/)
+  await pressButton(/DX140W/)
 }
 
 testLoadingStates({
@@ -65,15 +65,15 @@ test('refuses a model year after next year', async () => {
 test('saves a changed machine', async () => {
   server.respond(`PUT ${MACHINE_PATH}`, createEquipment())
   await openMachine()
-  await press(t('machines.attachments.grapple'), 'checkbox')
-  await press(t('common.save'))
+  await pressButton(t('machines.attachments.grapple'), 'checkbox')
+  await pressButton(t('common.save'))
   expect(server.getBodies(`PUT ${MACHINE_PATH}`)).toMatchObject([{ attachments: ['grapple'] }])
 })
 
 test('deletes a machine after a confirmation', async () => {
   server.respond(`DELETE ${MACHINE_PATH}`, () => serveEquipment([]))
   await openMachine()
-  await press(t('equipment.delete'))
-  await press(t('common.delete'))
+  await pressButton(t('equipment.delete'))
+  await pressButton(t('common.delete'))
   expect(screen.getByText(t('equipment.emptyOwn'))).toBeVisible()
 })

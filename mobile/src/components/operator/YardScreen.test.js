@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { createOperatorAccount, createOperatorProfile } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { press, pressAndroidBack, t, typeText } from '@/testing/interactions'
+import { pressButton, pressAndroidBack, t, typeText } from '@/testing/interactions'
 import { testOnAndroid } from '@/testing/platformTests'
 import { renderApp } from '@/testing/renderApp'
 
@@ -23,7 +23,7 @@ describe('saving', () => {
     server.respond(SAVE_ROUTE, createOperatorProfile())
     await editAddress()
     await typeText(t('yard.experience'), '15')
-    await press(t('common.save'))
+    await pressButton(t('common.save'))
     expect(server.getBodies(SAVE_ROUTE)).toEqual([{ yardAddress, yearsExperience: 15 }])
     expect(screen).toHavePathname('/nearby')
   })
@@ -31,14 +31,14 @@ describe('saving', () => {
   test('asks to refine an unknown address', async () => {
     server.refuse(SAVE_ROUTE, 422, 'address_not_found')
     await editAddress()
-    await press(t('common.save'))
+    await pressButton(t('common.save'))
     expect(screen.getByText(/^Address not found, refine it/)).toBeVisible()
   })
 
   test('announces a failed save to the screen reader', async () => {
     server.dropConnection(SAVE_ROUTE)
     await editAddress()
-    await press(t('common.save'))
+    await pressButton(t('common.save'))
     const { announceForAccessibility } = AccessibilityInfo
     expect(announceForAccessibility).toHaveBeenCalledWith(t('errors.network_error'))
   })
@@ -47,21 +47,21 @@ describe('saving', () => {
 describe('leaving', () => {
   test('asks nothing without a change', async () => {
     await renderYard()
-    await press(t('common.back'))
+    await pressButton(t('common.back'))
     expect(screen).toHavePathname('/nearby')
   })
 
   test('keeps the changes on "Keep editing"', async () => {
     await editAddress()
-    await press(t('common.back'))
-    await press(t('discard.keep'))
+    await pressButton(t('common.back'))
+    await pressButton(t('discard.keep'))
     expect(screen.getByLabelText(t('yard.address'))).toHaveDisplayValue(yardAddress)
   })
 
   test('drops the changes once confirmed', async () => {
     await editAddress()
-    await press(t('common.back'))
-    await press(t('discard.confirm'))
+    await pressButton(t('common.back'))
+    await pressButton(t('discard.confirm'))
     expect(screen).toHavePathname('/nearby')
   })
 

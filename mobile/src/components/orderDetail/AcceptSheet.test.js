@@ -4,7 +4,7 @@ import { server } from '@/testing/fakeServer'
 import {
   advanceTime,
   getButton,
-  press,
+  pressButton,
   pressAndroidBack,
   queryButton,
   setOnline,
@@ -18,7 +18,7 @@ const offer = createOffer({ allowedActions: ['accept'] })
 
 async function openSheet(order = offer) {
   await renderOrderAsOperator(order)
-  await press('Accept')
+  await pressButton('Accept')
 }
 
 beforeEach(() => serveOrderChange(ACCEPT_ROUTE, createJob()))
@@ -31,7 +31,7 @@ test('sends nothing before the confirmation', async () => {
 
 test('turns the order into the job', async () => {
   await openSheet()
-  await press(t('accept.confirm'))
+  await pressButton(t('accept.confirm'))
   expect(screen.getByText(t('order.headlines.assigned'))).toBeVisible()
   expect(screen.queryByText(t('accept.title'))).toBeNull()
 })
@@ -40,7 +40,7 @@ test('says "Already taken" after a lost race, and removes the order', async () =
   await openSheet()
   server.refuse(ACCEPT_ROUTE, 409, 'order_already_taken')
   server.refuse('GET /orders/{orderId}', 404, 'order_already_taken')
-  await press(t('accept.confirm'))
+  await pressButton(t('accept.confirm'))
   expect(screen.getByRole('heading', { name: 'Already taken' })).toBeVisible()
   expect(queryButton('Accept')).toBeNull()
 })
@@ -59,7 +59,7 @@ test('ignores a second press that precedes the next render', async () => {
 test('marks the button busy during the request', async () => {
   server.hold(ACCEPT_ROUTE)
   await openSheet()
-  await press(t('accept.confirm'))
+  await pressButton(t('accept.confirm'))
   expect(getButton(t('accept.confirm'))).toBeBusy()
 })
 
@@ -91,7 +91,7 @@ testOnAndroid("closes on Android's back button", async () => {
 testOnAndroid("shows the failure when Android's back is pressed during the request", async () => {
   server.hold(ACCEPT_ROUTE)
   await openSheet()
-  await press(t('accept.confirm'))
+  await pressButton(t('accept.confirm'))
   await pressAndroidBack()
   await advanceTime(15_000)
   expect(screen.getByText(t('errors.timeout'))).toBeVisible()

@@ -30,10 +30,10 @@ const SHEETS = {
 }
 
 function OrderDetail({ order, viewer, query }) {
-  const [sheetName, openSheet] = useState(null)
-  const OpenSheet = SHEETS[sheetName]
+  const [sheetName, setSheetName] = useState(null)
+  const ActiveSheet = SHEETS[sheetName]
   const primaryAction = getPrimaryAction(order, viewer)
-  const cards = <OrderCards order={order} viewer={viewer} openSheet={openSheet} />
+  const cards = <OrderCards order={order} viewer={viewer} openSheet={setSheetName} />
 
   return (
     <Screen
@@ -41,7 +41,7 @@ function OrderDetail({ order, viewer, query }) {
       query={query}
       footer={
         primaryAction && (
-          <PrimaryActionButton action={primaryAction} order={order} openSheet={openSheet} />
+          <PrimaryActionButton action={primaryAction} order={order} openSheet={setSheetName} />
         )
       }
     >
@@ -50,7 +50,7 @@ function OrderDetail({ order, viewer, query }) {
       ) : (
         <ScrollBody onRefresh={query.refetch}>{cards}</ScrollBody>
       )}
-      {OpenSheet && <OpenSheet order={order} onClose={() => openSheet(null)} />}
+      {ActiveSheet && <ActiveSheet order={order} onClose={() => setSheetName(null)} />}
     </Screen>
   )
 }

@@ -13,11 +13,11 @@ import {
 import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
 import {
-  choose,
+  chooseOption,
   getButton,
   isSwitchOn,
-  perform,
-  press,
+  performAction,
+  pressButton,
   queryButton,
   setSwitch,
   t,
@@ -43,7 +43,7 @@ test('leads back to the tabs from an order that is hidden', async () => {
   server.refuse(ORDER_ROUTE, 404, 'order_not_found')
   await renderApp(`/orders/${ORDER_ID}`)
   expect(screen.getByText(t('errors.order_not_found'))).toBeVisible()
-  await press(t('common.goBack'))
+  await pressButton(t('common.goBack'))
   expect(screen).toHavePathname('/home')
 })
 
@@ -62,7 +62,7 @@ test('offers no action that the server does not list', async () => {
 test('shows the operator as soon as the order is accepted', async () => {
   await renderOrder(createOrder())
   server.respond(ORDER_ROUTE, createAssignedOrder())
-  await perform(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
+  await performAction(() => getSocket().receive('order:updated', { orderId: ORDER_ID }))
   expect(screen.getByText(OPERATOR.displayName)).toBeVisible()
 })
 
@@ -77,9 +77,9 @@ describe('raising the price', () => {
   async function raisePrice(typedPrice) {
     serveOrderChange(RAISE_ROUTE, createOrder({ priceKrw: 480_000 }))
     await renderOrder(createOrder({ allowedActions: ['raise_price'] }))
-    await press(t('raisePrice.open'))
+    await pressButton(t('raisePrice.open'))
     await typeText(t('raisePrice.newPrice'), typedPrice)
-    await press(t('raisePrice.confirm'))
+    await pressButton(t('raisePrice.confirm'))
   }
 
   test('sends the new price', async () => {
@@ -101,7 +101,7 @@ describe('cancelling', () => {
     const noStrike = { recordsStrike: false, strikeCount: 0, restrictedUntil: null }
     server.respond(PREVIEW_ROUTE, { ...noStrike, ...preview })
     await renderOrder(createAssignedOrder({ allowedActions: ['cancel'] }))
-    await press(t('cancel.open'))
+    await pressButton(t('cancel.open'))
   }
 
   test('previews a strike', async () => {
@@ -122,23 +122,23 @@ describe('cancelling', () => {
   test('does not reuse an earlier preview when the sheet opens again', async () => {
     await openSheet()
     expect(screen.getByText(t('cancel.noStrike'))).toBeVisible()
-    await press(t('common.close'))
+    await pressButton(t('common.close'))
     server.hold(PREVIEW_ROUTE)
-    await press(t('cancel.open'))
+    await pressButton(t('cancel.open'))
     expect(getButton(t('cancel.confirm'))).toBeDisabled()
   })
 
   test('requires a reason when there is a counterpart', async () => {
     await openSheet()
-    await press(t('cancel.confirm'))
+    await pressButton(t('cancel.confirm'))
     expect(screen.getByText(t('validation.required'))).toBeVisible()
   })
 
   test('sends the chosen reason', async () => {
     serveOrderChange(CANCEL_ROUTE, createAssignedOrder({ state: 'cancelled' }))
     await openSheet()
-    await choose(t('cancel.reasons.1'))
-    await press(t('cancel.confirm'))
+    await chooseOption(t('cancel.reasons.1'))
+    await pressButton(t('cancel.confirm'))
     expect(server.getBodies(CANCEL_ROUTE)).toEqual([{ reason: t('cancel.reasons.1') }])
   })
 })
@@ -148,22 +148,22 @@ describe('on the day', () => {
     await renderOrder(
       createAssignedOrder({ allowedActions: ['chat'], counterpartPhone: '010-1234-5678' }),
     )
-    await press(t('order.call'))
+    await pressButton(t('order.call'))
     expect(Linking.openURL).toHaveBeenCalledWith('tel:01012345678')
   })
 
   test('copies the address', async () => {
     await renderOrderAsOperator(createJob())
-    await press(t('directions.open'))
-    await press(t('directions.copy'))
+    await pressButton(t('directions.open'))
+    await pressButton(t('directions.copy'))
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith(siteAddress)
   })
 
   test('says that a map app is missing', async () => {
     await renderOrderAsOperator(createJob())
-    await press(t('directions.open'))
+    await pressButton(t('directions.open'))
     Linking.openURL.mockRejectedValueOnce(new Error('No activity handles the intent'))
-    await press('TMAP')
+    await pressButton('TMAP')
     expect(screen.getByText(t('directions.notInstalled', { app: 'TMAP' }))).toBeVisible()
   })
 
@@ -171,8 +171,8 @@ describe('on the day', () => {
     const completedOrder = createAssignedOrder({ ...COMPLETED, allowedActions: ['rate'] })
     serveOrderChange('POST /orders/{orderId}/complete', completedOrder)
     await renderOrder(createAssignedOrder({ state: 'in_progress', allowedActions: ['complete'] }))
-    await press('Confirm complete')
-    await press(t('complete.confirm'))
+    await pressButton('Confirm complete')
+    await pressButton(t('complete.confirm'))
     expect(screen).toHavePathname(`/orders/${ORDER_ID}/rate`)
   })
 })
@@ -188,8 +188,8 @@ describe('a no-show', () => {
   test('is reported by the client, who then sees the dispute deadline', async () => {
     serveOrderChange('POST /orders/{orderId}/no-show', createAssignedOrder({ noShowReport }))
     await renderOrder(createAssignedOrder({ allowedActions: ['report_no_show'] }))
-    await press(t('noShow.open'))
-    await press(t('noShow.confirm'))
+    await pressButton(t('noShow.open'))
+    await pressButton(t('noShow.confirm'))
     const expectedText = t('noShow.statuses.pending.poster', { deadline: 'Mar 11, 9:30 AM' })
     expect(screen.getByText(expectedText)).toBeVisible()
   })
@@ -198,9 +198,9 @@ describe('a no-show', () => {
     const route = 'POST /orders/{orderId}/no-show/dispute'
     serveOrderChange(route, createJob())
     await renderOrderAsOperator(createJob({ noShowReport, allowedActions: ['dispute_no_show'] }))
-    await press(t('noShow.dispute'))
+    await pressButton(t('noShow.dispute'))
     await typeText(t('noShow.disputeReason'), 'I was there')
-    await press(t('noShow.sendDispute'))
+    await pressButton(t('noShow.sendDispute'))
     expect(server.getBodies(route)).toEqual([{ reason: 'I was there' }])
   })
 })
@@ -209,9 +209,9 @@ test('hands a job over at a new price, and opens the handover', async () => {
   const route = 'POST /orders/{orderId}/handover'
   serveOrderChange(route, createOrder({ id: createId(1), posterId: OPERATOR.id }))
   await renderOrderAsOperator(createJob({ allowedActions: ['hand_over'] }))
-  await press('Hand over')
+  await pressButton('Hand over')
   await typeText(t('handover.price'), '380000')
-  await press(t('handover.confirm'))
+  await pressButton(t('handover.confirm'))
   expect(server.getBodies(route)).toEqual([{ priceKrw: 380_000, paymentTerm: null }])
   expect(screen).toHavePathname(`/orders/${createId(1)}`)
 })

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { PagedList } from '@/src/components/common/PagedList'
 import { SectionTitle } from '@/src/components/common/SectionTitle'
-import { usePagedScreenQuery } from '@/src/hooks/useScreenQuery'
 import { flattenPages } from '@/src/utils/collections'
 import { OrderCard } from './OrderCard'
 
@@ -10,26 +9,6 @@ const STATES_BY_GROUP = {
   searching: ['open', 'bidding'],
   assigned: ['assigned'],
   past: ['completed', 'cancelled', 'expired'],
-}
-
-/** The active orders and then the past ones, as one infinite query. */
-export function useActiveThenPastOrders(getQuery) {
-  const active = usePagedScreenQuery(getQuery('active'))
-  const past = usePagedScreenQuery(getQuery('past'))
-  const pagingQuery = active.hasNextPage ? active : past
-  const pastPages = active.hasNextPage ? [] : (past.data?.pages ?? [])
-  // Without an active order, only the past ones can tell whether the list is empty.
-  const isAwaitingPast = active.data?.pages[0].items.length === 0 && !past.data
-  return {
-    ...pagingQuery,
-    data:
-      active.data && !isAwaitingPast ? { pages: [...pastPages, ...active.data.pages] } : undefined,
-    dataUpdatedAt: active.dataUpdatedAt,
-    error: active.error ?? past.error,
-    isFetching: active.isFetching || past.isFetching,
-    isRefetchError: active.isRefetchError || past.isError,
-    refetch: () => Promise.all([active.refetch(), past.refetch()]),
-  }
 }
 
 /** The orders of each group after a title row. `hasMore` hides counts that may be incomplete. */

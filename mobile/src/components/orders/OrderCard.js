@@ -9,8 +9,8 @@ import { Badge } from '@/src/components/common/Badge'
 import { Button, IconButton } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { Column, Divider, layoutStyles, Row } from '@/src/components/common/Layout'
-import { Tappable } from '@/src/components/common/Tappable'
 import { Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { startRepeatOrder } from '@/src/components/posting/startPosting'
 import { UserName } from '@/src/components/profiles/UserName'
 import { spacing } from '@/src/config/theme'
@@ -83,7 +83,7 @@ export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
 
   return (
     <Card isFlush>
-      <Tappable onPress={() => router.push(`/orders/${order.id}`)} style={styles.body}>
+      <Touchable onPress={() => router.push(`/orders/${order.id}`)} style={styles.body}>
         <Row isSpread wraps>
           <Row wraps>
             <OrderTypeBadge type={order.type} />
@@ -99,7 +99,7 @@ export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
           )}
         </Row>
         <OrderHeadline order={order} />
-      </Tappable>
+      </Touchable>
       {isUnderway && (
         <>
           <Divider />

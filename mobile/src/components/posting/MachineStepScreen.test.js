@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { server } from '@/testing/fakeServer'
-import { choose, press, t, typeText } from '@/testing/interactions'
+import { chooseOption, pressButton, t, typeText } from '@/testing/interactions'
 import { openMachineStep } from '@/testing/postingSteps'
 
 test('stays until a machine is chosen', async () => {
   await openMachineStep('urgent')
-  await press(t('common.next'))
+  await pressButton(t('common.next'))
   expect(screen.getByText(t('validation.chooseMachine'))).toBeVisible()
   expect(screen).toHavePathname('/post/machine')
 })
@@ -13,7 +13,7 @@ test('stays until a machine is chosen', async () => {
 test('refuses a price under the minimum', async () => {
   await openMachineStep()
   await typeText(t('post.fields.priceKrw'), '99999')
-  await press(t('common.next'))
+  await pressButton(t('common.next'))
   const expectedError = t('validation.range', { minimum: '₩100,000', maximum: '₩3,000,000' })
   expect(screen.getByText(expectedError)).toBeVisible()
 })
@@ -26,17 +26,17 @@ test('adds thousands separators to the typed price', async () => {
 
 test("selects the guide's recommendation", async () => {
   await openMachineStep()
-  await press('Not sure which machine?')
-  await choose(t('guide.jobs.foundation'))
-  await choose(t('guide.widths.medium'))
-  await press(t('guide.choose'))
+  await pressButton('Not sure which machine?')
+  await chooseOption(t('guide.jobs.foundation'))
+  await chooseOption(t('guide.widths.medium'))
+  await pressButton(t('guide.choose'))
   expect(screen.getByRole('radio', { name: t('machines.classes.small.name') })).toBeChecked()
 })
 
 test('shows the price guide of the chosen class', async () => {
   server.respond('GET /price-guide', { jobCount: 14, lowKrw: 550_000, highKrw: 700_000 })
   await openMachineStep()
-  await choose(t('machines.classes.large.name'))
+  await chooseOption(t('machines.classes.large.name'))
   expect(server.getRequests('GET /price-guide')[0].params).toEqual({ bucketClass: '1.0' })
   const expectedText = t('post.priceGuide', { jobCount: 14, low: '₩550,000', high: '₩700,000' })
   expect(screen.getByText(expectedText)).toBeVisible()

@@ -10,10 +10,10 @@ import {
 import { server } from '@/testing/fakeServer'
 import {
   advanceTime,
-  choose,
+  chooseOption,
   getButton,
   pickValue,
-  press,
+  pressButton,
   pressAndroidBack,
   setOnline,
   t,
@@ -36,7 +36,7 @@ describe('a General order', () => {
   test('is posted for tomorrow in Korea', async () => {
     await openScheduleStep()
     await typeText(t('post.fields.description'), 'Drain trench')
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(server.getBodies('POST /orders')).toEqual([
       {
         type: 'general',
@@ -57,9 +57,9 @@ describe('a General order', () => {
 
   test('opens Order detail, from which back leads to Home', async () => {
     await openScheduleStep()
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(screen).toHavePathname(`/orders/${ORDER_ID}`)
-    await press(t('common.back'))
+    await pressButton(t('common.back'))
     expect(screen).toHavePathname('/home')
   })
 
@@ -67,7 +67,7 @@ describe('a General order', () => {
     server.respond('GET /addresses/suggestions', createPage([{ address: '수원시 영통구 매탄동' }]))
     await openScheduleStep()
     await advanceTime(200)
-    await press('수원시 영통구 매탄동')
+    await pressButton('수원시 영통구 매탄동')
     const field = screen.getByLabelText(t('post.fields.siteAddress'))
     expect(field).toHaveDisplayValue('수원시 영통구 매탄동')
   })
@@ -89,7 +89,7 @@ describe('a failed post', () => {
   test('asks to refine an unknown address, and keeps it', async () => {
     server.refuse('POST /orders', 422, 'address_not_found')
     await openScheduleStep()
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(screen.getAllByText(/^Address not found, refine it/)[0]).toBeVisible()
     expect(screen.getByLabelText(t('post.fields.siteAddress'))).toHaveDisplayValue(SITE_ADDRESS)
   })
@@ -97,10 +97,10 @@ describe('a failed post', () => {
   test('repeats the same draft and Idempotency-Key after a timeout', async () => {
     const release = server.hold('POST /orders')
     await openScheduleStep()
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     await advanceTime(15_000)
     release()
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
 
     const [firstKey, secondKey] = getIdempotencyKeys()
     const [firstBody, secondBody] = server.getBodies('POST /orders')
@@ -111,8 +111,8 @@ describe('a failed post', () => {
   test('takes a new Idempotency-Key once the server reports the first as used', async () => {
     server.refuse('POST /orders', 409, 'idempotency_key_reused')
     await openScheduleStep()
-    await press(t('post.submit'))
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(new Set(getIdempotencyKeys()).size).toBe(2)
   })
 })
@@ -121,7 +121,7 @@ describe('a Monthly order', () => {
   test('is blocked by an end-date error for a 20-day range', async () => {
     await openScheduleStep('monthly')
     await pickValue(t('post.fields.endDate'), '2026-03-31')
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(screen.getByText(t('validation.endDateTooEarly', { date: 'Sat, Apr 11' }))).toBeVisible()
     expect(server.getRequests('POST /orders')).toEqual([])
   })
@@ -129,7 +129,7 @@ describe('a Monthly order', () => {
   test('moves an untouched end date with the start date', async () => {
     await openScheduleStep('monthly')
     await pickValue(t('post.startDate'), '2026-03-31')
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(server.getBodies('POST /orders')).toMatchObject([
       { type: 'monthly', workDate: '2026-03-31', endDate: '2026-04-30', priceKrw: null },
     ])
@@ -140,7 +140,7 @@ describe('an Urgent order', () => {
   test('refuses a start under 90 minutes ahead', async () => {
     await openScheduleStep('urgent')
     await pickValue(t('post.urgentStartTime'), '11:29')
-    await press(t('post.submit'))
+    await pressButton(t('post.submit'))
     expect(screen.getByText(t('validation.urgentTooSoon', { minutes: 90 }))).toBeVisible()
   })
 
@@ -148,7 +148,7 @@ describe('an Urgent order', () => {
     beforeEach(async () => {
       server.setClockOffset(new Date('2026-03-10T22:30:00+09:00') - NOW)
       await openTypeStep()
-      await choose(t('order.types.urgent.title'))
+      await chooseOption(t('order.types.urgent.title'))
     })
 
     test('cannot go on', () => {
@@ -157,7 +157,7 @@ describe('an Urgent order', () => {
     })
 
     test('offers a General order instead', async () => {
-      await press(t('post.switchToGeneral'))
+      await pressButton(t('post.switchToGeneral'))
       expect(screen.getByRole('radio', { name: t('order.types.general.title') })).toBeChecked()
     })
   })
@@ -170,8 +170,8 @@ test('"Post again" repeats a past order in two presses from Home', async () => {
   )
   server.respond('GET /orders/{orderId}', pastOrder)
   await renderApp('/home')
-  await press('Post again')
-  await press(t('post.submit'))
+  await pressButton('Post again')
+  await pressButton(t('post.submit'))
   expect(server.getBodies('POST /orders')).toMatchObject([
     { workDate: '2026-03-11', description: 'Drain trench', priceKrw: 400_000 },
   ])

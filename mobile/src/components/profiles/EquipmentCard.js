@@ -6,8 +6,8 @@ import { Card } from '@/src/components/common/Card'
 import { MachineThumbnail } from '@/src/components/common/Excavator'
 import { Icon } from '@/src/components/common/Icon'
 import { Column } from '@/src/components/common/Layout'
-import { Tappable } from '@/src/components/common/Tappable'
 import { Heading, MutedText, Text } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { colors, spacing } from '@/src/config/theme'
 import { formatMachine, formatMachineOptions, joinParts } from '@/src/utils/formatOrders'
 
@@ -28,10 +28,10 @@ export function MachineRow({ machine, isEditable }) {
   )
   if (!isEditable) return <View style={styles.row}>{content}</View>
   return (
-    <Tappable onPress={() => router.push(`/operator/equipment/${machine.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.push(`/operator/equipment/${machine.id}`)} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={20} color={colors.textMuted} />
-    </Tappable>
+    </Touchable>
   )
 }
 

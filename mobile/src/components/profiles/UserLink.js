@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import { Avatar } from '@/src/components/common/Avatar'
 import { Icon } from '@/src/components/common/Icon'
 import { Column } from '@/src/components/common/Layout'
-import { Tappable } from '@/src/components/common/Tappable'
 import { MutedText } from '@/src/components/common/Text'
+import { Touchable } from '@/src/components/common/Touchable'
 import { colors, sizes, spacing } from '@/src/config/theme'
 import { UserName } from './UserName'
 
@@ -12,7 +12,7 @@ import { UserName } from './UserName'
 export function UserLink({ user, role, subtitle }) {
   const isDeleted = user.displayName === null
   return (
-    <Tappable
+    <Touchable
       disabled={isDeleted}
       onPress={() => router.push({ pathname: `/users/${user.id}`, params: { role } })}
       style={styles.link}
@@ -23,7 +23,7 @@ export function UserLink({ user, role, subtitle }) {
         {subtitle && <MutedText>{subtitle}</MutedText>}
       </Column>
       {!isDeleted && <Icon name="chevron-forward" size={20} color={colors.textMuted} />}
-    </Tappable>
+    </Touchable>
   )
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { CLIENT, createId, createProfile, NOW, OPERATOR } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { press, queryButton, t, typeText } from '@/testing/interactions'
+import { pressButton, queryButton, t, typeText } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { renderApp } from '@/testing/renderApp'
 
@@ -38,8 +38,8 @@ test("offers no block on the user's own profile", async () => {
 
 test('requires a reason for a block', async () => {
   await openProfile()
-  await press('Report & block')
-  await press(t('block.confirm'))
+  await pressButton('Report & block')
+  await pressButton(t('block.confirm'))
   expect(screen.getByText(t('validation.required'))).toBeVisible()
 })
 
@@ -48,9 +48,9 @@ test('blocks the user and leaves their profile', async () => {
   const block = { id: createId(1), blockedName: null, orderId: null, createdAt: NOW.toISOString() }
   server.respond('POST /blocks', { ...block, ...report })
   await openProfile()
-  await press('Report & block')
+  await pressButton('Report & block')
   await typeText(t('block.reason'), 'Threats')
-  await press(t('block.confirm'))
+  await pressButton(t('block.confirm'))
   expect(server.getBodies('POST /blocks')).toEqual([report])
   expect(screen).toHavePathname('/home')
 })

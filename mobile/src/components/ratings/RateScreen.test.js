@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { RATING_TAGS } from '@/src/constants/ratings'
 import { COMPLETED, createAssignedOrder, createJob, createRating } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, getButton, press, t } from '@/testing/interactions'
+import { chooseOption, getButton, pressButton, t } from '@/testing/interactions'
 import { renderOrder, renderOrderAsOperator, serveOrderChange } from '@/testing/renderOrder'
 
 const RATING_ROUTE = 'POST /orders/{orderId}/ratings'
@@ -21,23 +21,23 @@ test('needs stars before it can be sent', async () => {
 test('sends the stars and the tags', async () => {
   serveOrderChange(RATING_ROUTE, ratedOrder)
   await renderForm()
-  await choose(t('rating.stars', { count: 4 }))
-  await press(t('rating.tags.on_time'), 'checkbox')
-  await press(t('rating.send'))
+  await chooseOption(t('rating.stars', { count: 4 }))
+  await pressButton(t('rating.tags.on_time'), 'checkbox')
+  await pressButton(t('rating.send'))
   expect(server.getBodies(RATING_ROUTE)).toEqual([{ stars: 4, tags: ['on_time'] }])
 })
 
 test('allows no sixth tag', async () => {
   await renderForm()
-  for (const tag of RATING_TAGS.slice(0, 5)) await press(t(`rating.tags.${tag}`), 'checkbox')
+  for (const tag of RATING_TAGS.slice(0, 5)) await pressButton(t(`rating.tags.${tag}`), 'checkbox')
   expect(screen.getByRole('checkbox', { name: t('rating.tags.rude') })).toBeDisabled()
 })
 
 test('keeps the stars after a failed request', async () => {
   server.dropConnection(RATING_ROUTE)
   await renderForm()
-  await choose(t('rating.stars', { count: 4 }))
-  await press(t('rating.send'))
+  await chooseOption(t('rating.stars', { count: 4 }))
+  await pressButton(t('rating.send'))
   expect(screen.getByText(t('errors.network_error'))).toBeVisible()
   expect(screen.getByRole('radio', { name: t('rating.stars', { count: 4 }) })).toBeChecked()
 })
@@ -57,9 +57,9 @@ describe("the client's rating", () => {
     const ratings = { ratingGiven: createRating(), ratingReceived: createRating({ stars: 2 }) }
     serveOrderChange(RATING_ROUTE, createJob({ ...COMPLETED, ...ratings }))
     await renderOrderAsOperator(createJob(RATING_DUE))
-    await press(t('rating.rate'))
-    await choose(t('rating.stars', { count: 5 }))
-    await press(t('rating.send'))
+    await pressButton(t('rating.rate'))
+    await chooseOption(t('rating.stars', { count: 5 }))
+    await pressButton(t('rating.send'))
     expect(screen.getByLabelText(t('rating.stars', { count: 2 }))).toBeVisible()
     expect(screen.getByText(t('rating.received'))).toBeVisible()
   })

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createId, createOperatorAccount, createPage, NOW, OPERATOR } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, press, t, typeText } from '@/testing/interactions'
+import { chooseOption, pressButton, t, typeText } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { adapters, renderApp } from '@/testing/renderApp'
 
@@ -10,7 +10,7 @@ const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current'
 describe('preferences', () => {
   test('switching the role replaces the tabs and stays on Settings', async () => {
     await renderApp('/settings', createOperatorAccount({ activeRole: 'client' }))
-    await choose(t('roles.operator'))
+    await chooseOption(t('roles.operator'))
     expect(screen).toHavePathname('/settings')
     expect(screen.getByText(t('tabs.nearby'))).toBeVisible()
     expect(screen.queryByText(t('tabs.home'))).toBeNull()
@@ -18,7 +18,7 @@ describe('preferences', () => {
 
   test('switching the language saves it and translates the screen', async () => {
     await renderApp('/settings')
-    await choose('한국어')
+    await chooseOption('한국어')
     expect(server.getBodies('PATCH /me')).toEqual([{ locale: 'ko' }])
     expect(screen.getByText(t('settings.signOut', { lng: 'ko' }))).toBeVisible()
   })
@@ -33,12 +33,12 @@ describe('preferences', () => {
 describe('the contact number', () => {
   async function saveNumber(phone) {
     await typeText(t('account.phone'), phone)
-    await press(t('common.save'))
+    await pressButton(t('common.save'))
   }
 
   beforeEach(async () => {
     await renderApp('/settings')
-    await press(t('account.addPhone'))
+    await pressButton(t('account.addPhone'))
   })
 
   test('shows on Settings after the save', async () => {
@@ -76,7 +76,7 @@ describe('blocked users', () => {
     server.respond('GET /blocks', blocks)
     server.respond('DELETE /blocks/{blockId}', () => server.respond('GET /blocks', createPage()))
     await renderApp('/settings/blocked')
-    await press(t('block.lift'))
+    await pressButton(t('block.lift'))
     expect(screen.getByText(t('block.emptyTitle'))).toBeVisible()
   })
 })
@@ -84,8 +84,8 @@ describe('blocked users', () => {
 describe('signing out', () => {
   async function signOut() {
     await renderApp('/settings')
-    await press(t('settings.signOut'))
-    await press(t('settings.signOut'))
+    await pressButton(t('settings.signOut'))
+    await pressButton(t('settings.signOut'))
   }
 
   test('revokes the session and forgets it', async () => {
@@ -113,8 +113,8 @@ describe('signing out', () => {
 describe('deleting the account', () => {
   async function deleteAccount() {
     await renderApp('/settings')
-    await press(t('deletion.open'))
-    await press(t('deletion.confirm'))
+    await pressButton(t('deletion.open'))
+    await pressButton(t('deletion.confirm'))
   }
 
   test('ends at sign-in', async () => {

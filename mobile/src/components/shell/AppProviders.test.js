@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { createOrder, createPage, ORDER_ID } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
 import { getSocket } from '@/testing/fakeSocket'
-import { advanceTime, getButton, press, setAppState, t } from '@/testing/interactions'
+import { advanceTime, getButton, pressButton, setAppState, t } from '@/testing/interactions'
 import { adapters, renderApp } from '@/testing/renderApp'
 
 describe('a screen that throws', () => {
@@ -27,21 +27,21 @@ describe('a screen that throws', () => {
 
   test('leads back to Home', async () => {
     await renderApp('/')
-    await press('₩400,000')
-    await press(t('crash.restart'))
+    await pressButton('₩400,000')
+    await pressButton(t('crash.restart'))
     expect(getButton('Post order')).toBeVisible()
   })
 
   test('leads to Home even when a link to it launched the app', async () => {
     await renderApp(`/orders/${ORDER_ID}`)
-    await press(t('crash.restart'))
+    await pressButton(t('crash.restart'))
     expect(getButton('Post order')).toBeVisible()
   })
 })
 
 test('an unknown link leads to Home', async () => {
   await renderApp('/no/such/screen')
-  await press(t('common.goHome'))
+  await pressButton(t('common.goHome'))
   expect(screen).toHavePathname('/home')
 })
 

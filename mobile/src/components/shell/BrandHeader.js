@@ -5,15 +5,12 @@ import { Text } from '@/src/components/common/Text'
 import { colors, spacing } from '@/src/config/theme'
 
 /** The header of a screen that has nothing to go back to. */
-export function BrandHeader({ trailing, children }) {
+export function BrandHeader({ children }) {
   const { t } = useTranslation()
   const bar = (
-    <>
-      <Text variant="title" color={colors.accent} style={styles.brand}>
-        {t('common.appName')}
-      </Text>
-      {trailing}
-    </>
+    <Text variant="title" color={colors.accent} style={styles.brand}>
+      {t('common.appName')}
+    </Text>
   )
   return <HeaderFrame bar={bar}>{children}</HeaderFrame>
 }

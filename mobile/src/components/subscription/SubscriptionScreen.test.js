@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createOperatorAccount, createSubscription } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { choose, getButton, press, t } from '@/testing/interactions'
+import { chooseOption, getButton, pressButton, t } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { adapters, renderApp } from '@/testing/renderApp'
 
@@ -22,8 +22,8 @@ testLoadingStates({
 test("sends the store's receipt for the chosen plan", async () => {
   server.respond(RECEIPT_ROUTE, createSubscription({ tier: 'vip', actionLimit: null }))
   await renderSubscription()
-  await choose('VIP')
-  await press(t('subscription.start', { plan: 'VIP', price: '₩49,900' }))
+  await chooseOption('VIP')
+  await pressButton(t('subscription.start', { plan: 'VIP', price: '₩49,900' }))
   expect(server.getBodies(RECEIPT_ROUTE)).toEqual([{ receipt: 'receipt-vip' }])
   expect(screen.getByText(t('subscription.started', { plan: 'VIP' }))).toBeVisible()
 })
@@ -31,7 +31,7 @@ test("sends the store's receipt for the chosen plan", async () => {
 test('treats a cancelled purchase as no error', async () => {
   adapters.billing.purchase.mockResolvedValue(null)
   await renderSubscription()
-  await press(START_LITE)
+  await pressButton(START_LITE)
   expect(server.getRequests(RECEIPT_ROUTE)).toEqual([])
   expect(screen.queryByText(t('errors.billing_failed'))).toBeNull()
 })
@@ -39,14 +39,14 @@ test('treats a cancelled purchase as no error', async () => {
 test('says that the plan is unchanged after a store failure', async () => {
   adapters.billing.purchase.mockRejectedValue(new Error('The store is unreachable'))
   await renderSubscription()
-  await press(START_LITE)
+  await pressButton(START_LITE)
   expect(screen.getByText(t('errors.billing_failed'))).toBeVisible()
 })
 
 test('explains a receipt that could not be verified yet', async () => {
   server.refuse(RECEIPT_ROUTE, 503, 'receipt_verifier_unavailable')
   await renderSubscription()
-  await press(START_LITE)
+  await pressButton(START_LITE)
   expect(screen.getByText(t('errors.receipt_verifier_unavailable'))).toBeVisible()
 })
 
@@ -61,18 +61,18 @@ test("restores the store account's receipt", async () => {
   adapters.billing.restore.mockResolvedValue(['earlier-receipt'])
   server.respond(RECEIPT_ROUTE, createSubscription({ tier: 'lite' }))
   await renderSubscription()
-  await press(t('subscription.restore'))
+  await pressButton(t('subscription.restore'))
   expect(server.getBodies(RECEIPT_ROUTE)).toEqual([{ receipt: 'earlier-receipt' }])
 })
 
 test('says when there is nothing to restore', async () => {
   await renderSubscription()
-  await press(t('subscription.restore'))
+  await pressButton(t('subscription.restore'))
   expect(screen.getByText(t('subscription.nothingToRestore'))).toBeVisible()
 })
 
 test("opens the store's management page", async () => {
   await renderSubscription()
-  await press(t('subscription.manage'))
+  await pressButton(t('subscription.manage'))
   expect(adapters.billing.manage).toHaveBeenCalledTimes(1)
 })

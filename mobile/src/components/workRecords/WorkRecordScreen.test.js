@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { COMPLETED, createAssignedOrder, createJob, createPage } from '@/testing/factories'
 import { server } from '@/testing/fakeServer'
-import { getButton, press, queryButton, t, typeText } from '@/testing/interactions'
+import { getButton, pressButton, queryButton, t, typeText } from '@/testing/interactions'
 import { testLoadingStates } from '@/testing/loadingStates'
 import { adapters } from '@/testing/renderApp'
 import { renderOrder, renderOrderAsOperator } from '@/testing/renderOrder'
@@ -30,10 +30,10 @@ test("saves the operator's hours and note", async () => {
   serveRecords([])
   server.respond(`POST ${RECORDS_PATH}`, record)
   await renderAsOperator()
-  await press(t('workRecord.enter'))
-  await press(t('common.increaseBy', { step: t('dates.minutes', { count: 30 }) }))
+  await pressButton(t('workRecord.enter'))
+  await pressButton(t('common.increaseBy', { step: t('dates.minutes', { count: 30 }) }))
   await typeText(t('workRecord.note'), 'Overtime')
-  await press(t('common.save'))
+  await pressButton(t('common.save'))
   expect(server.getBodies(`POST ${RECORDS_PATH}`)).toEqual([
     { workDate: '2026-03-09', hours: 8.5, note: 'Overtime' },
   ])
@@ -42,8 +42,8 @@ test("saves the operator's hours and note", async () => {
 test("deletes the operator's unconfirmed entry", async () => {
   server.respond(`DELETE ${RECORDS_PATH}/{workDate}`, () => serveRecords([]))
   await renderAsOperator()
-  await press(t('workRecord.edit'))
-  await press(t('workRecord.delete'))
+  await pressButton(t('workRecord.edit'))
+  await pressButton(t('workRecord.delete'))
   expect(screen.getByText(t('workRecord.statuses.missing'))).toBeVisible()
 })
 
@@ -51,8 +51,8 @@ test('confirms the entry as the client saw it', async () => {
   const route = `POST ${RECORDS_PATH}/{workDate}/confirm`
   server.respond(route, record)
   await renderOrder(createAssignedOrder(COMPLETED), '/work-record')
-  await press(t('workRecord.review'))
-  await press(t('workRecord.confirm'))
+  await pressButton(t('workRecord.review'))
+  await pressButton(t('workRecord.confirm'))
   expect(server.getBodies(route)).toEqual([{ hours: 8, note: record.note }])
 })
 
@@ -65,7 +65,7 @@ test('offers no edit of a confirmed entry', async () => {
 
 test('shares the entries as a document', async () => {
   await renderAsOperator()
-  await press(t('workRecord.share'))
+  await pressButton(t('workRecord.share'))
   expect(adapters.documents.sharePdf).toHaveBeenCalledWith({
     html: expect.stringContaining(record.note),
     title: t('workRecord.title'),

@@ -1,20 +1,14 @@
 import { expect } from '@playwright/test'
-import { expectNoText, expectPush, expectText, HOUR_MS, test } from '../support/fixtures'
-import { SITE_ADDRESS } from '../support/Marketplace'
+import { expectNoText, expectPush, expectText, test } from '../support/fixtures'
+import { HOUR_MS, SITE_ADDRESS } from '../support/Marketplace'
 import { chooseOption, fillField, getButton, pressButton } from '../support/phone'
 import { chooseOrderType, submitOrder } from '../support/postingSteps'
 
-async function createJob(market, overrides) {
-  const client = await market.createClient('김소장')
-  const operator = await market.createOperator('이기사')
-  return { client, operator, order: await market.createAssignedOrder(client, operator, overrides) }
-}
-
 test('an order states its machine and terms, and only the assigned operator sees the access note', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const clientPage = await openApp(await market.createClient())
+  const clientPage = await openApp(await marketplace.createClient())
   await chooseOrderType(clientPage, 'General')
   await chooseOption(clientPage, '0.6 m³ medium')
   await fillField(clientPage, 'Price per day', '750000')
@@ -26,7 +20,7 @@ test('an order states its machine and terms, and only the assigned operator sees
   await submitOrder(clientPage)
   await expectText(clientPage, 'Looking for an operator')
 
-  const page = await openApp(await market.createOperator())
+  const page = await openApp(await marketplace.createOperator())
   await pressButton(page, /06W/)
   for (const text of ['Wheeled · Grapple', 'Same day', 'VAT excluded']) await expectText(page, text)
   await expectNoText(page, '파란 대문 1234')
@@ -37,15 +31,17 @@ test('an order states its machine and terms, and only the assigned operator sees
 })
 
 test('a first-time client gets a machine, its price range and the gas line reminder', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
   const jobs = []
   for (let index = 0; index < 10; index++) {
-    jobs.push(await createJob(market, { bucketClass: '0.1', priceKrw: 500_000 + index * 10_000 }))
+    jobs.push(
+      await marketplace.createJob({ bucketClass: '0.1', priceKrw: 500_000 + index * 10_000 }),
+    )
   }
-  await market.advanceClockTo(Date.parse(jobs[0].order.workEndsAt) + 24 * HOUR_MS)
-  const page = await openApp(await market.createClient())
+  await marketplace.advanceClockTo(Date.parse(jobs[0].order.workEndsAt) + 24 * HOUR_MS)
+  const page = await openApp(await marketplace.createClient())
   await chooseOrderType(page, 'General')
 
   await pressButton(page, 'Not sure which machine?')
@@ -61,13 +57,13 @@ test('a first-time client gets a machine, its price range and the gas line remin
 })
 
 test('the poster sees the operators in range and alerts them again with a higher price', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
   const siteAddress = '제주특별자치도 제주시 애월읍 하귀1리 100'
-  const operator = await market.createOperator('고기사', siteAddress)
-  const client = await market.createClient()
-  const order = await market.postOrder(client, { siteAddress })
+  const operator = await marketplace.createOperator('고기사', siteAddress)
+  const client = await marketplace.createClient()
+  const order = await marketplace.postOrder(client, { siteAddress })
   const page = await openApp(client, `/orders/${order.id}`)
   await expectText(page, '1 operator within 30 km')
 
@@ -75,25 +71,25 @@ test('the poster sees the operators in range and alerts them again with a higher
   await pressButton(page, 'Raise and alert again')
 
   await expectText(page, '₩700,000')
-  await expectPush(market, operator, 'price_raised')
+  await expectPush(marketplace, operator, 'price_raised')
 })
 
 test('an order that is still open 12 hours before its start warns the poster', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const client = await market.createClient()
-  const order = await market.postOrder(client)
+  const client = await marketplace.createClient()
+  const order = await marketplace.postOrder(client)
 
-  await market.advanceClockTo(Date.parse(order.startsAt) - 12 * HOUR_MS)
+  await marketplace.advanceClockTo(Date.parse(order.startsAt) - 12 * HOUR_MS)
 
   await expectText(await openApp(client, '/notifications'), 'No operator yet')
 })
 
-test('an expired order is posted again in two taps from Home', async ({ market, openApp }) => {
-  const client = await market.createClient()
-  const order = await market.postOrder(client)
-  await market.advanceClockTo(Date.parse(order.startsAt) + HOUR_MS)
+test('an expired order is posted again in two taps from Home', async ({ marketplace, openApp }) => {
+  const client = await marketplace.createClient()
+  const order = await marketplace.postOrder(client)
+  await marketplace.advanceClockTo(Date.parse(order.startsAt) + HOUR_MS)
   const page = await openApp(client)
 
   await pressButton(page, 'Post again')
@@ -103,10 +99,10 @@ test('an expired order is posted again in two taps from Home', async ({ market, 
   await expectText(page, order.description)
 })
 
-test('after a no-show, posting again offers an Urgent order', async ({ market, openApp }) => {
-  const { client, order } = await createJob(market)
-  await market.advanceClockTo(Date.parse(order.startsAt) + HOUR_MS)
-  await market.performAction(client, order, 'no-show')
+test('after a no-show, posting again offers an Urgent order', async ({ marketplace, openApp }) => {
+  const { client, order } = await marketplace.createJob()
+  await marketplace.advanceClockTo(Date.parse(order.startsAt) + HOUR_MS)
+  await marketplace.performAction(client, order, 'no-show')
   const page = await openApp(client, `/orders/${order.id}`)
 
   await pressButton(page, 'Post again as Urgent')
@@ -116,13 +112,13 @@ test('after a no-show, posting again offers an Urgent order', async ({ market, o
 })
 
 test('on the day before, the operator is reminded, finds the job in the week strip and copies its address', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator } = await createJob(market)
-  await market.advanceToTimeOfDay('18:01')
-  await expectPush(market, client, 'work_reminder')
-  await expectPush(market, operator, 'work_reminder')
+  const { client, operator } = await marketplace.createJob()
+  await marketplace.advanceToTimeOfDay('18:01')
+  await expectPush(marketplace, client, 'work_reminder')
+  await expectPush(marketplace, operator, 'work_reminder')
   const page = await openApp(operator, '/jobs', {
     permissions: ['clipboard-read', 'clipboard-write'],
   })
@@ -137,10 +133,10 @@ test('on the day before, the operator is reminded, finds the job in the week str
 })
 
 test('after a linked handover the client sees who is coming, but not the price', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const { client, operator, order } = await createJob(market)
+  const { client, operator, order } = await marketplace.createJob()
   const clientPage = await openApp(client, `/orders/${order.id}`)
   const operatorPage = await openApp(operator, `/orders/${order.id}`)
   await pressButton(operatorPage, 'Hand over')
@@ -148,7 +144,7 @@ test('after a linked handover the client sees who is coming, but not the price',
   await pressButton(operatorPage, 'Post the handover')
   await expectText(operatorPage, 'Looking for an operator')
 
-  const colleaguePage = await openApp(await market.createOperator('최기사'))
+  const colleaguePage = await openApp(await marketplace.createOperator('최기사'))
   await pressButton(colleaguePage, /₩590,000/)
   await pressButton(colleaguePage, 'Accept')
   await pressButton(colleaguePage, 'Accept and take the job')
@@ -158,12 +154,12 @@ test('after a linked handover the client sees who is coming, but not the price',
 })
 
 test('a confirmed work record is shared with its Korean text, and typed markup stays text', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
   const note = '터파기 <b>30m</b> & <img src=x onerror="document.title=1">'
-  const { client, operator, order } = await createJob(market)
-  await market.advanceClockTo(order.workEndsAt)
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.advanceClockTo(order.workEndsAt)
   const operatorPage = await openApp(operator, `/orders/${order.id}`)
   await pressButton(operatorPage, 'Work record')
   await pressButton(operatorPage, 'Enter hours')
@@ -183,10 +179,10 @@ test('a confirmed work record is shared with its Korean text, and typed markup s
   await expect(documentPage.locator('b, img')).toHaveCount(0)
 })
 
-test('marking a job paid takes it off the unpaid total', async ({ market, openApp }) => {
-  const { client, operator, order } = await createJob(market)
-  await market.advanceClockTo(order.workEndsAt)
-  await market.performAction(client, order, 'complete')
+test('marking a job paid takes it off the unpaid total', async ({ marketplace, openApp }) => {
+  const { client, operator, order } = await marketplace.createJob()
+  await marketplace.advanceClockTo(order.workEndsAt)
+  await marketplace.performAction(client, order, 'complete')
   const page = await openApp(operator, '/operator/history')
   await expectText(page, '1 unpaid job')
 
@@ -204,31 +200,31 @@ async function turnOnSetting(page, name) {
 }
 
 test('"only my machine classes" stops the alerts for other classes', async ({
-  market,
+  marketplace,
   openApp,
 }) => {
-  const client = await market.createClient()
-  const operator = await market.createOperator()
+  const client = await marketplace.createClient()
+  const operator = await marketplace.createOperator()
   const machine = { bucketClass: '0.6', model: 'DX140W', year: 2022 }
-  await market.request(operator, 'POST', '/me/equipment', machine)
+  await marketplace.request(operator, 'POST', '/me/equipment', machine)
   await turnOnSetting(await openApp(operator, '/settings/notifications'), 'Only my machine classes')
 
-  await market.postOrder(client, { bucketClass: '0.3' })
-  const matchingOrder = await market.postOrder(client, { bucketClass: '0.6' })
+  await marketplace.postOrder(client, { bucketClass: '0.3' })
+  const matchingOrder = await marketplace.postOrder(client, { bucketClass: '0.6' })
 
-  await expectPush(market, operator, 'new_order')
-  const pushes = await market.getPushes(operator)
+  await expectPush(marketplace, operator, 'new_order')
+  const pushes = await marketplace.getPushes(operator)
   expect(pushes.map((push) => push.data.orderId)).toEqual([matchingOrder.id])
 })
 
-test('quiet hours stop the new-order alerts at night', async ({ market, openApp }) => {
-  const quietOperator = await market.createOperator()
-  const otherOperator = await market.createOperator()
+test('quiet hours stop the new-order alerts at night', async ({ marketplace, openApp }) => {
+  const quietOperator = await marketplace.createOperator()
+  const otherOperator = await marketplace.createOperator()
   await turnOnSetting(await openApp(quietOperator, '/settings/notifications'), 'Quiet hours')
-  await market.advanceToTimeOfDay('23:00')
+  await marketplace.advanceToTimeOfDay('23:00')
 
-  await market.postOrder(await market.createClient())
+  await marketplace.postOrder(await marketplace.createClient())
 
-  await expectPush(market, otherOperator, 'new_order')
-  expect(await market.getPushKinds(quietOperator)).toEqual([])
+  await expectPush(marketplace, otherOperator, 'new_order')
+  expect(await marketplace.getPushKinds(quietOperator)).toEqual([])
 })

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native'
 
 /** A button that shows that it is pressed. */
-export function Tappable({ style, ...props }) {
+export function Touchable({ style, ...props }) {
   return (
     <Pressable
       role="button"
