@@ -18,6 +18,8 @@ let stopPersisting = () => {}
 function shouldDehydrateQuery({ state, meta }) {
   // Data whose last refresh failed for lack of a connection is exactly what must be kept.
   if (state.data === undefined || isRefusal(state.error)) return false
+  // The library's `maxAge` covers only the whole cache, which every launch renews.
+  if (Date.now() - state.dataUpdatedAt > CACHE_LIFETIME_MS) return false
   return meta?.shouldPersist?.(state.data) ?? true
 }
 
@@ -43,7 +45,12 @@ export async function openAccountCache(userId) {
     persister: createAsyncStoragePersister({ storage, key: STORAGE_KEY }),
     buster: `${userId}:${Constants.expoConfig.version}`,
     maxAge: CACHE_LIFETIME_MS,
-    dehydrateOptions: { shouldDehydrateQuery, serializeData: dropLaterPages },
+    dehydrateOptions: {
+      shouldDehydrateQuery,
+      serializeData: dropLaterPages,
+      // A restored write has no function to run, and would block the writes queued behind it.
+      shouldDehydrateMutation: () => false,
+    },
   }
   // The library deletes an unreadable cache before it rejects, and the app works without one.
   await persistQueryClientRestore(options).catch(() => {})
