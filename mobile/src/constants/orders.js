@@ -20,3 +20,5 @@ export const BID_STATE_TONES = {
   lost: 'neutral',
   withdrawn: 'neutral',
 }
+
+export const OPEN_NO_SHOW_STATUSES = ['pending', 'disputed']

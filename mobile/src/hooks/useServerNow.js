@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import { getServerNow } from '@/src/utils/serverClock'
+import { getServerNow, subscribeToClockJumps } from '@/src/utils/serverClock'
 
 /** The server's time. The calling component renders again every `intervalMs`, so keep it small. */
 export function useServerNow(intervalMs) {
@@ -9,10 +9,12 @@ export function useServerNow(intervalMs) {
     const refresh = () => setNow(getServerNow())
     const timer = setInterval(refresh, intervalMs)
     // Timers stand still while the app is in the background.
-    const unsubscribe = focusManager.subscribe(refresh)
+    const unsubscribeFromFocus = focusManager.subscribe(refresh)
+    const unsubscribeFromJumps = subscribeToClockJumps(refresh)
     return () => {
       clearInterval(timer)
-      unsubscribe()
+      unsubscribeFromFocus()
+      unsubscribeFromJumps()
     }
   }, [intervalMs])
   return now

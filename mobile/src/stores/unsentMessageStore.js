@@ -2,9 +2,15 @@ import { create } from 'zustand'
 
 /**
  * Chat messages that the server has not acknowledged, as
- * `{ threadId, clientMessageId, text, status: 'sending' | 'failed' }`.
+ * `{ threadId, clientMessageId, text, status: 'sending' | 'failed' }`, and the text still being typed.
  */
-export const useUnsentMessageStore = create(() => ({ messages: [] }))
+export const useUnsentMessageStore = create(() => ({ messages: [], draftsByThread: {} }))
+
+export function saveMessageDraft(threadId, text) {
+  useUnsentMessageStore.setState(({ draftsByThread }) => ({
+    draftsByThread: { ...draftsByThread, [threadId]: text },
+  }))
+}
 
 export function saveUnsentMessage(message) {
   useUnsentMessageStore.setState(({ messages }) => {
@@ -23,5 +29,5 @@ export function removeUnsentMessage(clientMessageId) {
 }
 
 export function clearUnsentMessages() {
-  useUnsentMessageStore.setState({ messages: [] })
+  useUnsentMessageStore.setState(useUnsentMessageStore.getInitialState())
 }

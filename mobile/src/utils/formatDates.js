@@ -48,12 +48,15 @@ function isInCurrentYear(date) {
 }
 
 function formatDay(date) {
-  return formatDate(date, isInCurrentYear(date) ? 'day' : 'dayWithYear')
+  return formatDate(date, isInCurrentYear(date) ? 'day' : 'numericDate')
 }
 
 /** "Tomorrow 7:00 AM", or the range of a Monthly order. */
 export function formatSchedule({ workDate, endDate, startTime }) {
-  if (endDate) return `${formatDay(workDate)} – ${formatDay(endDate)}`
+  if (endDate) {
+    const rangePattern = [workDate, endDate].every(isInCurrentYear) ? 'day' : 'dayWithYear'
+    return `${formatDate(workDate, rangePattern)} – ${formatDate(endDate, rangePattern)}`
+  }
   const patternName = isInCurrentYear(workDate) ? 'dayWithWeekday' : 'dayWithYear'
   const day = getRelativeDayName(workDate) ?? formatDate(workDate, patternName)
   return `${day} ${formatTimeOfDay(startTime)}`

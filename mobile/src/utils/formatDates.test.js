@@ -33,8 +33,8 @@ test('a schedule reads in Korean', async () => {
   expect(formatSchedule(order)).toBe('내일 오전 7:00')
 })
 
-test('a Monthly schedule gives the year of an end in another year', () => {
-  expect(formatSchedule({ ...order, endDate: '2027-01-05' })).toBe('Mar 11 – Jan 5, 2027')
+test('a Monthly schedule gives both years when it ends in another year', () => {
+  expect(formatSchedule({ ...order, endDate: '2027-01-05' })).toBe('Mar 11, 2026 – Jan 5, 2027')
 })
 
 test('a schedule, which every list row has, creates no Intl.DateTimeFormat', () => {

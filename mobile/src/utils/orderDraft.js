@@ -51,7 +51,7 @@ export function createEmptyDraft(now) {
 }
 
 export function isNoShowReplacement(order) {
-  return ['pending', 'upheld'].includes(order.noShowReport?.status)
+  return ['pending', 'disputed', 'upheld'].includes(order.noShowReport?.status)
 }
 
 function getRepeatType(order, now) {

@@ -19,7 +19,8 @@ export function validateRequiredText(text, maxLength) {
 }
 
 export function validateNumberRange(value, minimum, maximum) {
-  if (value === null || value < minimum || value > maximum) {
+  if (value === null) return i18n.t('validation.numberRequired')
+  if (value < minimum || value > maximum) {
     return i18n.t('validation.range', { minimum, maximum })
   }
 }
@@ -32,7 +33,8 @@ export function getAmountRange(orderType) {
 
 export function validateAmount(amountKrw, orderType) {
   const { minimum, maximum } = getAmountRange(orderType)
-  if (amountKrw === null || amountKrw < minimum || amountKrw > maximum) {
+  if (amountKrw === null) return i18n.t('validation.amountRequired')
+  if (amountKrw < minimum || amountKrw > maximum) {
     return i18n.t('validation.range', {
       minimum: formatSpokenWon(minimum),
       maximum: formatSpokenWon(maximum),

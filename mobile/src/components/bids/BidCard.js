@@ -2,9 +2,10 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Badge } from '@/src/components/common/Badge'
+import { Banner } from '@/src/components/common/Banner'
 import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
-import { Row } from '@/src/components/common/Layout'
+import { Column, Row } from '@/src/components/common/Layout'
 import { StatRow } from '@/src/components/common/StatRow'
 import { Text } from '@/src/components/common/Text'
 import { getCancellationStat, getStarsStat } from '@/src/components/profiles/formatReputation'
@@ -21,7 +22,7 @@ function formatEquipment(equipment, bucketClass, t) {
   return t('equipment.andMore', { name, count: equipment.length - 1 })
 }
 
-export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onChoose }) {
+export const BidCard = memo(function BidCard({ bid, sort, bucketClass, isLowest, onChoose }) {
   const { t } = useTranslation()
   const { operator } = bid
   const experienceStat = {
@@ -33,6 +34,7 @@ export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onCho
       <UserLink
         user={operator}
         role="operator"
+        params={{ orderId: bid.orderId, bidId: bid.id, sort }}
         subtitle={joinParts([
           formatEquipment(operator.equipment, bucketClass, t),
           formatDistance(bid.distanceKm),
@@ -42,12 +44,13 @@ export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onCho
         isInset
         stats={[getStarsStat(operator), experienceStat, getCancellationStat(operator)]}
       />
+      {bid.hasOverlappingJob && <Banner text={t('bids.overlap')} />}
       {bid.note !== '' && <Text variant="secondary">“{bid.note}”</Text>}
       <Row isSpread wraps>
-        <Row wraps style={styles.amount}>
-          <Text variant="title">{formatWon(bid.amountKrw)}</Text>
+        <Column style={styles.amount}>
           {isLowest && <Badge tone="warning" label={t('bids.lowest')} />}
-        </Row>
+          <Text variant="title">{formatWon(bid.amountKrw)}</Text>
+        </Column>
         <Button
           label={t('bids.choose')}
           aria-label={t('bids.chooseOperator', { name: formatUserName(operator) })}
@@ -63,6 +66,6 @@ export const BidCard = memo(function BidCard({ bid, bucketClass, isLowest, onCho
 })
 
 const styles = StyleSheet.create({
-  amount: { rowGap: 0 },
+  amount: { alignItems: 'flex-start' },
   button: { minWidth: 88, marginLeft: 'auto' },
 })

@@ -69,6 +69,7 @@ export function BidComparison({ order, orderCards, onRefreshOrder }) {
         renderItem={({ item }) => (
           <BidCard
             bid={item}
+            sort={sort}
             bucketClass={order.bucketClass}
             isLowest={item.amountKrw === lowestAmountKrw}
             onChoose={setChosenBid}

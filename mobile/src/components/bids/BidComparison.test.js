@@ -136,3 +136,18 @@ describe('the countdown', () => {
     expect(updateSources).toEqual(['HeaderCountdown'])
   })
 })
+
+test('warns about a bidder who has another job at the same time', async () => {
+  await openBids([createBid({ hasOverlappingJob: true })])
+  expect(screen.getByText(t('bids.overlap'))).toBeVisible()
+})
+
+test("chooses a bid from its bidder's profile", async () => {
+  server.respond('GET /users/{userId}', createProfile())
+  serveOrderChange(CHOOSE_ROUTE, createAssignedOrder())
+  await openBids()
+  await pressButton(/8\.4 km/)
+  await pressButton(t('bids.chooseAtPrice', { price: '₩650,000' }))
+  await pressButton(t('bids.confirmChoice'))
+  expect(screen.getByText(t('order.headlines.assigned'))).toBeVisible()
+})

@@ -12,21 +12,21 @@ import { validateAmount, validateLength } from '@/src/utils/validation'
 
 export function BidSheet({ order, onClose }) {
   const { t } = useTranslation()
-  const { values, getFieldProps, handleSubmit } = useForm(
+  const form = useForm(
     { amountKrw: order.ownBid?.amountKrw ?? null, note: order.ownBid?.note ?? '' },
     ({ amountKrw, note }) => ({
       amountKrw: validateAmount(amountKrw, order.type),
       note: validateLength(note, limits.MAX_NOTE_LENGTH),
     }),
   )
-  const bidding = useSheetAction(() => submitBid(order.id, values), t('bids.sent'), onClose)
+  const bidding = useSheetAction(() => submitBid(order.id, form.values), t('bids.sent'), onClose)
 
   return (
     <ActionSheet
       title={t(order.ownBid?.state === 'active' ? 'bids.edit' : 'bids.place')}
       confirmLabel={t('bids.send')}
       action={bidding}
-      onConfirm={handleSubmit(bidding.run)}
+      form={form}
       onClose={onClose}
     >
       <OrderSummary order={order} />
@@ -34,13 +34,13 @@ export function BidSheet({ order, onClose }) {
       <AmountField
         label={t(`bids.amountLabels.${order.type}`)}
         orderType={order.type}
-        {...getFieldProps('amountKrw')}
+        {...form.getFieldProps('amountKrw')}
       />
       <TextField
         label={t('bids.note')}
         placeholder={t('bids.notePlaceholder')}
         hint={t('bids.sealed')}
-        {...getFieldProps('note')}
+        {...form.getFieldProps('note')}
       />
     </ActionSheet>
   )

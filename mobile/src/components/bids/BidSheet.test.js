@@ -62,6 +62,15 @@ test('withdraws a bid', async () => {
   expect(screen.getByText(t('bids.outcomes.withdrawn'))).toBeVisible()
 })
 
+test('keeps a typed bid on a tap outside the sheet', async () => {
+  await renderOrderAsOperator(offer)
+  await pressButton('Bid')
+  await typeText(t('bids.note'), 'Leaving now')
+  const [backdrop] = screen.UNSAFE_getAllByProps({ 'aria-hidden': true, focusable: false })
+  fireEvent.press(backdrop)
+  expect(screen.getByLabelText(t('bids.note'))).toHaveDisplayValue('Leaving now')
+})
+
 describe('at the monthly cap', () => {
   beforeEach(async () => {
     server.refuse(BID_ROUTE, 402, 'action_limit_reached')

@@ -11,12 +11,12 @@ import { formatUserName } from '@/src/utils/formatOrders'
 /** The ActionSheet props that report and block `user`, about the job `order` if there is one. */
 export function useBlockSheetProps({ user, order, onBlocked, onClose }) {
   const { t } = useTranslation()
-  const { values, getFieldProps, handleSubmit } = useForm({ reason: '' }, ({ reason }) => ({
+  const form = useForm({ reason: '' }, ({ reason }) => ({
     reason: validateReason(reason, true),
   }))
 
   async function reportAndBlock() {
-    await blockUser({ blockedId: user.id, reason: values.reason, orderId: order?.id })
+    await blockUser({ blockedId: user.id, reason: form.values.reason, orderId: order?.id })
     onBlocked?.()
   }
   const blocking = useSheetAction(reportAndBlock, t('block.done'), onClose)
@@ -26,8 +26,7 @@ export function useBlockSheetProps({ user, order, onBlocked, onClose }) {
     confirmLabel: t('block.confirm'),
     action: blocking,
     isDestructive: true,
-    revealsEnd: true,
-    onConfirm: handleSubmit(blocking.run),
+    form,
     onClose,
     children: (
       <>
@@ -36,7 +35,7 @@ export function useBlockSheetProps({ user, order, onBlocked, onClose }) {
         <ReasonField
           label={t('block.reason')}
           suggestions={t('block.reasons', { returnObjects: true })}
-          {...getFieldProps('reason')}
+          {...form.getFieldProps('reason')}
         />
       </>
     ),

@@ -48,7 +48,7 @@ export function BlockedUsersScreen() {
     <Screen header={<StackHeader title={t('block.listTitle')} />} query={query}>
       <PagedList
         query={query}
-        renderItem={({ item }) => <BlockCard block={item} />}
+        renderItem={({ item }) => <BlockCard key={item.id} block={item} />}
         empty={
           <EmptyState
             icon="ban-outline"

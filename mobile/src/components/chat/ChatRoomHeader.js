@@ -25,7 +25,7 @@ function OrderStrip({ thread }) {
     <Touchable onPress={() => router.push(`/orders/${order.id}`)} style={styles.strip}>
       {!isCompactScreen && <MachineThumbnail bucketClass={order.bucketClass} width={52} />}
       <Column isFlexible>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           <Schedule order={order} />
         </Text>
         <MutedText numberOfLines={1}>

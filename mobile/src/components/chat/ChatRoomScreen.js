@@ -9,6 +9,7 @@ import { ConnectionBar } from '@/src/components/common/ConnectionBar'
 import { StackHeader } from '@/src/components/common/Header'
 import { FallbackScreen, getVisibleData } from '@/src/components/common/QueryFallback'
 import { colors, spacing } from '@/src/config/theme'
+import { UNDERWAY_STATES } from '@/src/constants/orders'
 import { useScreenQuery } from '@/src/hooks/useScreenQuery'
 import { useConnectionStore } from '@/src/realtime/connection'
 import { ChatRoomHeader } from './ChatRoomHeader'
@@ -42,11 +43,20 @@ function ChatRoom({ thread, threadQuery }) {
             tone="neutral"
             icon="lock-closed"
             title={t('errors.thread_closed')}
-            text={t('chat.closedText')}
+            text={t(
+              UNDERWAY_STATES.includes(thread.order.state)
+                ? 'chat.closedUnderwayText'
+                : 'chat.closedText',
+            )}
           />
         </View>
       ) : (
-        <MessageComposer side={side} isConnected={isReady} onSend={room.sendMessage} />
+        <MessageComposer
+          threadId={thread.id}
+          side={side}
+          isConnected={isReady}
+          onSend={room.sendMessage}
+        />
       )}
       <View style={[styles.inset, { height: insets.bottom }]} />
     </KeyboardAvoidingView>

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 import { Chip, ScrollingChips } from '@/src/components/common/Chip'
@@ -8,12 +7,14 @@ import { MutedText, Text } from '@/src/components/common/Text'
 import { Touchable } from '@/src/components/common/Touchable'
 import limits from '@/src/config/limits.json'
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/src/config/theme'
+import { saveMessageDraft, useUnsentMessageStore } from '@/src/stores/unsentMessageStore'
 import { validateLength } from '@/src/utils/validation'
 
 /** `side` is the user's side of the order, which decides the quick replies. */
-export function MessageComposer({ side, isConnected, onSend }) {
+export function MessageComposer({ threadId, side, isConnected, onSend }) {
   const { t } = useTranslation()
-  const [text, setText] = useState('')
+  const text = useUnsentMessageStore((state) => state.draftsByThread[threadId] ?? '')
+  const setText = (typedText) => saveMessageDraft(threadId, typedText)
   const lengthError = validateLength(text, limits.MAX_MESSAGE_LENGTH)
   const canSend = isConnected && text.trim() !== '' && !lengthError
 

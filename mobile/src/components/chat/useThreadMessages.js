@@ -56,11 +56,24 @@ function useReadReceipt(threadId, messageId) {
   }, [socket, isConnected, isFocused, threadId, messageId])
 }
 
+/** The server erases a deleted account's messages, and so must this phone's copy. */
+function useErasure({ id: threadId, counterpart }, isLoaded) {
+  const deletedUserId = counterpart.displayName === null ? counterpart.id : null
+  useEffect(() => {
+    if (!deletedUserId || !isLoaded) return
+    updateMessages(threadId, (page) => ({
+      ...page,
+      items: page.items.filter((message) => message.senderId !== deletedUserId),
+    }))
+  }, [threadId, deletedUserId, isLoaded])
+}
+
 /** A room's messages, oldest first, with the ways to send one and to load earlier ones. */
 export function useThreadMessages(thread) {
   const query = useScreenQuery(getMessagesQuery(thread.id))
   const messages = query.data?.items ?? NO_MESSAGES
   const syncRef = useThreadSync(thread, query.data !== undefined)
+  useErasure(thread, query.data !== undefined)
   useReadReceipt(thread.id, messages[messages.length - 1]?.id)
 
   const olderPage = useMutation({

@@ -34,7 +34,7 @@ export function AddressField({ value, error, submitAction, onChange, ...props })
   const [isTyping, setIsTyping] = useState(false)
   const suggestions = useAddressSuggestions(value, isTyping)
   const isNotFound = isAddressError(submitAction.error)
-  const notFoundText = `${t('errors.address_not_found')}\n${t('address.refineHint')}`
+  const notFoundText = `${t('errors.address_not_found')}\n${t(suggestions.length > 0 ? 'address.pickHint' : 'address.refineHint')}`
 
   function changeText(text, isTyped) {
     if (isNotFound) submitAction.reset()

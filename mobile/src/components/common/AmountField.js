@@ -3,19 +3,24 @@ import { formatNumber, formatSpokenWon, parseWholeNumber } from '@/src/utils/for
 import { joinParts } from '@/src/utils/formatOrders'
 import { getAmountRange } from '@/src/utils/validation'
 import { Stepper } from './Stepper'
+import { MutedText } from './Text'
 import { TextField } from './TextField'
 
 const DAILY_STEP_KRW = 50_000
 const MONTHLY_STEP_KRW = 500_000
 
-/** An amount in won for an order of `orderType`, or null while the field is empty. */
-export function AmountField({ orderType, value, onChange, ...props }) {
+/**
+ * An amount in won for an order of `orderType`, or null while the field is empty.
+ * `firstStepKrw` is what the first press of plus or minus fills in.
+ */
+export function AmountField({ orderType, firstStepKrw, value, onChange, ...props }) {
   const { t } = useTranslation()
   const { minimum, maximum } = getAmountRange(orderType)
   const step = orderType === 'monthly' ? MONTHLY_STEP_KRW : DAILY_STEP_KRW
 
   function stepAmount(direction) {
-    onChange(Math.min(Math.max((value ?? 0) + direction * step, minimum), maximum))
+    if (value === null) onChange(firstStepKrw ?? minimum)
+    else onChange(Math.min(Math.max(value + direction * step, minimum), maximum))
   }
 
   return (
@@ -27,11 +32,14 @@ export function AmountField({ orderType, value, onChange, ...props }) {
       onChange={(text) => onChange(parseWholeNumber(text))}
       hint={joinParts([value && formatSpokenWon(value), t('order.vatExcluded')])}
       trailing={
-        <Stepper
-          decreaseLabel={t('common.decreaseBy', { step: formatSpokenWon(step) })}
-          increaseLabel={t('common.increaseBy', { step: formatSpokenWon(step) })}
-          onStep={stepAmount}
-        />
+        <>
+          <MutedText>{t('units.currency')}</MutedText>
+          <Stepper
+            decreaseLabel={t('common.decreaseBy', { step: formatSpokenWon(step) })}
+            increaseLabel={t('common.increaseBy', { step: formatSpokenWon(step) })}
+            onStep={stepAmount}
+          />
+        </>
       }
       {...props}
     />

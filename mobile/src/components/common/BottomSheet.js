@@ -8,13 +8,18 @@ import { colors, radii, spacing } from '@/src/config/theme'
 import { IconButton } from './Button'
 import { Column, layoutStyles, Row } from './Layout'
 import { Heading } from './Text'
+import { RevealFieldContext, useErrorScroller } from './useErrorScrolling'
 
 const ENTRY_OFFSET = 320
 const DISMISS_DISTANCE = 96
 
-/** A modal sheet. The backdrop, a drag down, its close button and Android's back all close it. */
-export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRef, children }) {
+/**
+ * A modal sheet. Its close button and Android's back close it. So do the backdrop and a drag down,
+ * which are easy to hit by accident, unless it `hasChanges`.
+ */
+export function BottomSheet({ title, isVisible = true, onClose, footer, hasChanges, children }) {
   const { t } = useTranslation()
+  const { setScrollView, setContentView, revealField } = useErrorScroller()
   const insets = useSafeAreaInsets()
   const offset = useSharedValue(ENTRY_OFFSET)
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
@@ -24,14 +29,14 @@ export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRe
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onClose()
+      if (translationY > DISMISS_DISTANCE && !hasChanges) onClose()
       offset.set(withTiming(0))
     })
 
   // A number pad has no dismiss key, so a tap outside is often meant for the keyboard alone.
   function handleOutsidePress() {
     if (KeyboardController.isVisible()) KeyboardController.dismiss()
-    else onClose()
+    else if (!hasChanges) onClose()
   }
 
   return (
@@ -71,12 +76,10 @@ export function BottomSheet({ title, isVisible = true, onClose, footer, scrollRe
                 </Row>
               </View>
             </GestureDetector>
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
+            <ScrollView ref={setScrollView} keyboardShouldPersistTaps="handled">
+              <View ref={setContentView} collapsable={false} style={styles.content}>
+                <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+              </View>
             </ScrollView>
             {footer && (
               <Column gap="sm" style={styles.footer}>

@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native'
-import { colors, spacing } from '@/src/config/theme'
+import { colors, radii, spacing } from '@/src/config/theme'
+import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
 import { Button } from './Button'
 import { Excavator } from './Excavator'
 import { IconCircle } from './IconCircle'
 import { Column } from './Layout'
 import { Heading, MutedText } from './Text'
 
-const PICTURE_SIZE = 168
-
 /** Shows the excavator, or `icon`. `action` holds the next step's Button props, or `children` the button. */
 export function EmptyState({ icon, title, text, action, children }) {
+  const pictureSize = useIsCompactScreen() ? 96 : 168
   return (
     <Column gap="xl" isCentered style={styles.state}>
       {icon ? (
-        <IconCircle icon={icon} size={112} />
+        <IconCircle icon={icon} size={(pictureSize * 2) / 3} />
       ) : (
-        <View style={styles.picture}>
-          <Excavator width={PICTURE_SIZE * 0.74} />
+        <View style={[styles.picture, { width: pictureSize, height: pictureSize }]}>
+          <Excavator width={pictureSize * 0.74} />
         </View>
       )}
       <Column gap="sm">
@@ -32,15 +32,13 @@ const styles = StyleSheet.create({
   state: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
   picture: {
-    width: PICTURE_SIZE,
-    height: PICTURE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: PICTURE_SIZE / 2,
+    borderRadius: radii.pill,
     backgroundColor: colors.fill,
   },
   action: { minWidth: 220 },

@@ -3,12 +3,14 @@ import { colors, radii, sizes, spacing } from '@/src/config/theme'
 import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { Column, layoutStyles, Row } from './Layout'
 import { MutedText, Text } from './Text'
+import { useRevealOnError } from './useErrorScrolling'
 
 /** A label above an input, and its error or hint below. */
 export function Field({ label, error, hint, counter, children }) {
   useAnnouncement(error)
+  const fieldRef = useRevealOnError(Boolean(error))
   return (
-    <Column gap="sm">
+    <Column ref={fieldRef} collapsable={false} gap="sm">
       {label && <Text variant="strong">{label}</Text>}
       {children}
       {Boolean(error || hint || counter) && (

@@ -70,7 +70,7 @@ export function PagedList({ query, items, header, footer, empty, onRefresh, ...l
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg },
   footer: { paddingTop: spacing.md },
   separator: { height: spacing.md },
 })

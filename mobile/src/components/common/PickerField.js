@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useAdapters } from '@/src/adapters/context'
-import { colors } from '@/src/config/theme'
+import { colors, spacing } from '@/src/config/theme'
 import { formatDate, formatTimeOfDay } from '@/src/utils/formatDates'
 import { Field, getInputFrameStyle } from './Field'
 import { Icon } from './Icon'
@@ -30,7 +30,7 @@ export function PickerField({ mode, label, value, range, error, hint, onChange, 
       <Touchable
         aria-label={`${label}, ${text}`}
         onPress={openPicker}
-        style={getInputFrameStyle({ error })}
+        style={[getInputFrameStyle({ error }), { paddingVertical: spacing.sm }]}
       >
         <Icon
           name={mode === 'date' ? 'calendar-outline' : 'time-outline'}

@@ -5,6 +5,7 @@ import { colors, sizes, spacing } from '@/src/config/theme'
 import { usePullToRefresh } from '@/src/hooks/usePullToRefresh'
 import { ConnectionBar } from './ConnectionBar'
 import { Column, layoutStyles } from './Layout'
+import { RevealFieldContext, useErrorScroller } from './useErrorScrolling'
 
 const FOOTER_HEIGHT = sizes.button + 2 * spacing.md
 
@@ -49,15 +50,21 @@ export function ScrollBody({ onRefresh, children }) {
 }
 
 /** A scrolling body that keeps the focused input `clearance` above the footer and the keyboard. */
-export function FormBody({ clearance = spacing.xxl, ref, children }) {
+export function FormBody({ clearance = spacing.xxl, children }) {
+  const { setScrollView, setContentView, revealField } = useErrorScroller()
   return (
     <KeyboardAwareScrollView
-      ref={ref}
+      ref={setScrollView}
       bottomOffset={FOOTER_HEIGHT + clearance}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.screenContent, styles.form]}
     >
-      {children}
+      <View
+        ref={setContentView}
+        collapsable={false}
+        style={[layoutStyles.screenContent, styles.form]}
+      >
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </View>
     </KeyboardAwareScrollView>
   )
 }

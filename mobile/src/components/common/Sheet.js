@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router'
-import { useRef } from 'react'
 import { ErrorBanner } from './Banner'
 import { BottomSheet } from './BottomSheet'
 import { Button } from './Button'
@@ -15,25 +14,17 @@ export function Sheet(props) {
 /**
  * A sheet that confirms one write with the button `confirmLabel`. `action` comes from `useAction`.
  * The sheet stays open during the write, so that a failure has somewhere to show.
- * `revealsEnd` scrolls to a required last field, which a small screen may hide.
+ * `form` comes from `useForm`, and is validated before the write.
  */
 export function ActionSheet({
   action,
   confirmLabel,
-  onConfirm = action.run,
   isDestructive,
   isConfirmDisabled,
-  revealsEnd,
+  form,
   onClose,
   ...sheetProps
 }) {
-  const scrollRef = useRef(null)
-
-  function confirm() {
-    if (revealsEnd) scrollRef.current?.scrollToEnd()
-    onConfirm()
-  }
-
   const footer = confirmLabel && (
     <>
       <ErrorBanner error={action.error} />
@@ -43,14 +34,14 @@ export function ActionSheet({
         isWrite
         isLoading={action.isPending}
         isDisabled={isConfirmDisabled}
-        onPress={confirm}
+        onPress={form ? form.handleSubmit(action.run) : action.run}
       />
     </>
   )
   return (
     <Sheet
       footer={footer}
-      scrollRef={scrollRef}
+      hasChanges={form?.isChanged}
       onClose={() => action.isPending || onClose()}
       {...sheetProps}
     />

@@ -12,7 +12,6 @@ import { useActiveThenPastOrders } from '@/src/components/orders/useActiveThenPa
 import { PostOrderButton } from '@/src/components/posting/PostOrderButton'
 import limits from '@/src/config/limits.json'
 import { colors } from '@/src/config/theme'
-import { useAccount } from '@/src/hooks/useAccount'
 import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
 import { flattenPages } from '@/src/utils/collections'
 
@@ -36,7 +35,6 @@ function PostingPrompt() {
 
 export function HomeScreen() {
   const { t } = useTranslation()
-  const { restrictedUntil } = useAccount()
   const query = useActiveThenPastOrders((phase) =>
     getPostedOrdersQuery({ phase, posterRole: 'client' }),
   )
@@ -49,7 +47,6 @@ export function HomeScreen() {
     <Screen isTab header={header} query={query}>
       <GroupedOrderList
         query={query}
-        canRepeat={!restrictedUntil}
         header={
           <>
             <RestrictionBanner />

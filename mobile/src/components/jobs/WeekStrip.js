@@ -24,7 +24,7 @@ export function WeekStrip({ jobs, selectedDate, onSelect }) {
   return (
     <Card isFlush style={styles.strip}>
       {dates.map((date) => {
-        const isBooked = jobs.some((job) => isBookedOn(job, date))
+        const isBooked = jobs.some((job) => isBookedOn(job, date) && !job.isHandedOver)
         const isSelected = date === selectedDate
         return (
           <Touchable

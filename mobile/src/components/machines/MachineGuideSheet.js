@@ -35,10 +35,15 @@ export function MachineGuideSheet({ onChoose, onClose }) {
   const machine = jobKind && accessWidth && recommendMachine(jobKind, accessWidth)
 
   const footer = (
-    <>
-      {machine && <Recommendation machine={machine} />}
-      <Button label={t('guide.choose')} isDisabled={!machine} onPress={() => onChoose(machine)} />
-    </>
+    <Button
+      label={
+        machine
+          ? t('guide.chooseNamed', { machine: formatBucketClass(machine.bucketClass) })
+          : t('guide.choose')
+      }
+      isDisabled={!machine}
+      onPress={() => onChoose(machine)}
+    />
   )
 
   return (
@@ -63,6 +68,7 @@ export function MachineGuideSheet({ onChoose, onClose }) {
           />
         </WrappingChips>
       </Field>
+      {machine && <Recommendation machine={machine} />}
     </Sheet>
   )
 }

@@ -26,7 +26,7 @@ const APPEARANCES = [
   { pattern: /rating|completed/, icon: 'star', tone: 'warning' },
   { pattern: /bid_received/, icon: 'pricetag', tone: 'info' },
   { pattern: /handover|colleague/, icon: 'swap-horizontal', tone: 'info' },
-  { pattern: /reminder|unfilled/, icon: 'alarm', tone: 'warning' },
+  { pattern: /reminder|unfilled|bidding_ended/, icon: 'alarm', tone: 'warning' },
   { pattern: /./, icon: 'document-text', tone: 'neutral' },
 ]
 
@@ -80,7 +80,7 @@ export function NotificationsScreen() {
       <PagedList
         query={query}
         header={<PushPermissionBanner />}
-        renderItem={({ item }) => <NotificationCard notification={item} />}
+        renderItem={({ item }) => <NotificationCard key={item.id} notification={item} />}
         empty={
           <EmptyState
             icon="notifications-outline"

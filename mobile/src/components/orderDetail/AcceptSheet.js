@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { acceptOrder } from '@/src/api/orders'
 import { ActionSheet } from '@/src/components/common/Sheet'
-import { MutedText } from '@/src/components/common/Text'
 import { OrderSummary } from '@/src/components/orders/OrderSummary'
 import { useSheetAction } from '@/src/hooks/useAction'
 import { OrderWarnings } from './OrderWarnings'
+import { StrikeNotice } from './StrikeNotice'
 
 export function AcceptSheet({ order, onClose }) {
   const { t } = useTranslation()
@@ -18,7 +18,7 @@ export function AcceptSheet({ order, onClose }) {
     >
       <OrderSummary order={order} />
       <OrderWarnings order={order} />
-      <MutedText>{t('cancel.strikeRule')}</MutedText>
+      <StrikeNotice order={order} />
     </ActionSheet>
   )
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { setOrderPaid } from '@/src/api/orders'
 import { ListRow, RowGroup, SwitchRow } from '@/src/components/common/ListRow'
@@ -6,6 +6,8 @@ import { startRepeatOrder } from '@/src/components/posting/startPosting'
 import { useAction } from '@/src/hooks/useAction'
 import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { formatWon } from '@/src/utils/formatNumbers'
+import { joinParts } from '@/src/utils/formatOrders'
+import { goBack } from '@/src/utils/navigation'
 import { getPostAgainLabelKey, getPrimaryAction } from './PrimaryAction'
 
 function PaidSwitchRow({ order }) {
@@ -16,7 +18,7 @@ function PaidSwitchRow({ order }) {
     <SwitchRow
       icon="cash-outline"
       title={t('history.markPaid')}
-      subtitle={formatWon(order.totalKrw)}
+      subtitle={joinParts([formatWon(order.totalKrw), order.endDate && t('history.prorated')])}
       value={marking.isPending ? marking.input : order.paidAt !== null}
       isDisabled={!isOnline}
       onChange={marking.run}
@@ -24,7 +26,7 @@ function PaidSwitchRow({ order }) {
   )
 }
 
-/** What the party needs on and after the work day. */
+/** What a party needs around the work day, shown above the site. */
 export function WorkRows({ order, openSheet }) {
   const { t } = useTranslation()
   const isAllowed = (action) => order.allowedActions.includes(action)
@@ -36,6 +38,13 @@ export function WorkRows({ order, openSheet }) {
           title={t('noShow.open')}
           isDestructive
           onPress={() => openSheet('report_no_show')}
+        />
+      )}
+      {isAllowed('hand_over') && (
+        <ListRow
+          icon="swap-horizontal"
+          title={t('handover.open')}
+          onPress={() => openSheet('hand_over')}
         />
       )}
       {isAllowed('mark_paid') && <PaidSwitchRow order={order} />}
@@ -53,6 +62,7 @@ export function WorkRows({ order, openSheet }) {
 /** The remaining allowed actions, other than the primary one. */
 export function ActionRows({ order, viewer, openSheet }) {
   const { t } = useTranslation()
+  const isOpenedFromOriginal = useLocalSearchParams().from === 'original'
   const primaryAction = getPrimaryAction(order, viewer)
   const isListed = (action) => order.allowedActions.includes(action) && action !== primaryAction
 
@@ -75,7 +85,9 @@ export function ActionRows({ order, viewer, openSheet }) {
         <ListRow
           icon="return-up-back"
           title={t('handover.viewOriginal')}
-          onPress={() => router.dismissTo(`/orders/${order.originalOrderId}`)}
+          onPress={
+            isOpenedFromOriginal ? goBack : () => router.push(`/orders/${order.originalOrderId}`)
+          }
         />
       )}
       {isListed('post_again') && (
@@ -86,7 +98,6 @@ export function ActionRows({ order, viewer, openSheet }) {
         />
       )}
       {renderSheetRow('complete', 'checkmark-circle-outline', 'complete.open')}
-      {renderSheetRow('hand_over', 'swap-horizontal', 'handover.open')}
       {renderSheetRow('withdraw_bid', 'close-circle-outline', 'bids.withdraw', true)}
       {renderSheetRow('cancel', 'close-circle-outline', 'cancel.open', true)}
     </RowGroup>

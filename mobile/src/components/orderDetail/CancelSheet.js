@@ -32,10 +32,14 @@ export function CancelSheet({ order, onClose }) {
   })
   // Only a counterpart needs to be given a reason.
   const isReasonRequired = order.counterpart !== null
-  const { values, getFieldProps, handleSubmit } = useForm({ reason: '' }, ({ reason }) => ({
+  const form = useForm({ reason: '' }, ({ reason }) => ({
     reason: validateReason(reason, isReasonRequired),
   }))
-  const cancelling = useSheetAction(() => cancelOrder(order.id, values), t('cancel.done'), onClose)
+  const cancelling = useSheetAction(
+    () => cancelOrder(order.id, form.values),
+    t('cancel.done'),
+    onClose,
+  )
 
   return (
     <ActionSheet
@@ -43,9 +47,8 @@ export function CancelSheet({ order, onClose }) {
       confirmLabel={t('cancel.confirm')}
       action={cancelling}
       isDestructive
-      revealsEnd={isReasonRequired}
       isConfirmDisabled={!previewQuery.data}
-      onConfirm={handleSubmit(cancelling.run)}
+      form={form}
       onClose={onClose}
     >
       {previewQuery.data ? (
@@ -58,7 +61,7 @@ export function CancelSheet({ order, onClose }) {
       <ReasonField
         label={t('cancel.reason')}
         suggestions={t('cancel.reasons', { returnObjects: true })}
-        {...getFieldProps('reason')}
+        {...form.getFieldProps('reason')}
       />
     </ActionSheet>
   )

@@ -7,12 +7,12 @@ import { MutedText } from '@/src/components/common/Text'
 import { OrderSummary } from '@/src/components/orders/OrderSummary'
 import { useSheetAction } from '@/src/hooks/useAction'
 import { getKoreanDate } from '@/src/utils/koreanTime'
+import { hasOpenNoShow } from '@/src/utils/orderStatus'
 import { getServerNow } from '@/src/utils/serverClock'
 
 export function CompleteSheet({ order, onClose }) {
   const { t } = useTranslation()
   const isEarly = order.endDate !== null && getKoreanDate(getServerNow()) < order.endDate
-  const hasOpenReport = ['pending', 'disputed'].includes(order.noShowReport?.status)
 
   async function completeAndOfferRating() {
     await completeOrder(order.id)
@@ -29,7 +29,7 @@ export function CompleteSheet({ order, onClose }) {
     >
       <OrderSummary order={order} />
       {isEarly && <Banner text={t('complete.early')} />}
-      {hasOpenReport && <Banner text={t('complete.withdrawsReport')} />}
+      {hasOpenNoShow(order) && <Banner text={t('complete.withdrawsReport')} />}
       <MutedText>{t('complete.text')}</MutedText>
     </ActionSheet>
   )

@@ -7,15 +7,16 @@ import { layoutStyles, Row } from '@/src/components/common/Layout'
 import { Heading, MutedText } from '@/src/components/common/Text'
 import { UserLink } from '@/src/components/profiles/UserLink'
 
-export function HandoverCard({ handover, viewer }) {
+export function HandoverCard({ order, viewer }) {
   const { t } = useTranslation()
-  const { colleague, orderId } = handover
+  const { colleague, orderId } = order.handover
+  const takenKey = order.state === 'completed' ? 'handover.worked' : `handover.taken.${viewer}`
   return (
     <Card>
       <Row>
         <Icon name="swap-horizontal" />
         <Heading variant="strong" style={layoutStyles.flexible}>
-          {t(colleague ? 'handover.taken' : 'handover.searching')}
+          {t(colleague ? takenKey : 'handover.searching')}
         </Heading>
       </Row>
       {colleague && <UserLink user={colleague} role="operator" />}
@@ -25,7 +26,7 @@ export function HandoverCard({ handover, viewer }) {
           label={t('handover.view')}
           variant="outline"
           isCompact
-          onPress={() => router.push(`/orders/${orderId}`)}
+          onPress={() => router.push(`/orders/${orderId}?from=original`)}
         />
       )}
     </Card>

@@ -14,14 +14,14 @@ import { validateAmount } from '@/src/utils/validation'
 export function HandoverSheet({ order, onClose }) {
   const { t } = useTranslation()
   const takesBids = order.type === 'monthly'
-  const { values, getFieldProps, handleSubmit } = useForm(
+  const form = useForm(
     { priceKrw: takesBids ? null : order.agreedPriceKrw, paymentTerm: order.paymentTerm },
     ({ priceKrw }) => ({ priceKrw: takesBids ? undefined : validateAmount(priceKrw, 'general') }),
   )
 
   async function postAndShowHandover() {
-    const handover = await handOverJob(order.id, values)
-    router.push(`/orders/${handover.id}`)
+    const handover = await handOverJob(order.id, form.values)
+    router.push(`/orders/${handover.id}?from=original`)
   }
   const handingOver = useSheetAction(postAndShowHandover, t('handover.done'), onClose)
 
@@ -30,7 +30,7 @@ export function HandoverSheet({ order, onClose }) {
       title={t('handover.open')}
       confirmLabel={t('handover.confirm')}
       action={handingOver}
-      onConfirm={handleSubmit(handingOver.run)}
+      form={form}
       onClose={onClose}
     >
       <OrderSummary order={order} />
@@ -41,10 +41,10 @@ export function HandoverSheet({ order, onClose }) {
         <AmountField
           label={t('handover.price')}
           orderType="general"
-          {...getFieldProps('priceKrw')}
+          {...form.getFieldProps('priceKrw')}
         />
       )}
-      <PaymentTermField {...getFieldProps('paymentTerm')} />
+      <PaymentTermField {...form.getFieldProps('paymentTerm')} />
     </ActionSheet>
   )
 }

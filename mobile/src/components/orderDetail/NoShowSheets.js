@@ -28,11 +28,11 @@ export function NoShowSheet({ order, onClose }) {
 
 export function DisputeSheet({ order, onClose }) {
   const { t } = useTranslation()
-  const { values, getFieldProps, handleSubmit } = useForm({ reason: '' }, ({ reason }) => ({
+  const form = useForm({ reason: '' }, ({ reason }) => ({
     reason: validateReason(reason, true),
   }))
   const disputing = useSheetAction(
-    () => disputeNoShow(order.id, values),
+    () => disputeNoShow(order.id, form.values),
     t('noShow.disputed'),
     onClose,
   )
@@ -41,7 +41,7 @@ export function DisputeSheet({ order, onClose }) {
       title={t('noShow.disputeTitle')}
       confirmLabel={t('noShow.sendDispute')}
       action={disputing}
-      onConfirm={handleSubmit(disputing.run)}
+      form={form}
       onClose={onClose}
     >
       <OrderSummary order={order} />
@@ -50,7 +50,7 @@ export function DisputeSheet({ order, onClose }) {
         placeholder={t('noShow.disputePlaceholder')}
         multiline
         characterLimit={limits.MAX_NOTE_LENGTH}
-        {...getFieldProps('reason')}
+        {...form.getFieldProps('reason')}
       />
     </ActionSheet>
   )

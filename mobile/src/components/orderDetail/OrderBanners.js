@@ -1,8 +1,11 @@
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/src/components/common/Banner'
+import { Button } from '@/src/components/common/Button'
 import limits from '@/src/config/limits.json'
 import { useAccount } from '@/src/hooks/useAccount'
 import { formatInstant } from '@/src/utils/formatDates'
+import { hasOpenNoShow } from '@/src/utils/orderStatus'
 
 const NO_SHOW_TONES = { pending: 'danger', disputed: 'warning', upheld: 'danger' }
 
@@ -27,19 +30,41 @@ export function ReachBanner({ order }) {
   )
 }
 
-export function NoShowBanner({ report, viewer }) {
+export function NoShowBanner({ order, viewer, onCancel }) {
   const { t } = useTranslation()
-  const { status, disputeDeadline, disputeReason } = report
-  const text = t(`noShow.statuses.${status}.${viewer}`, {
-    deadline: formatInstant(disputeDeadline, 'dayAndTime'),
-  })
+  const { status, disputeDeadline, disputeReason } = order.noShowReport
+  const canCancel =
+    viewer === 'poster' && hasOpenNoShow(order) && order.allowedActions.includes('cancel')
+  const isDisputedAndUnderway = status === 'disputed' && !order.closedAt
+  const lines = [
+    t(`noShow.statuses.${status}.${viewer}`, {
+      deadline: formatInstant(disputeDeadline, 'dayAndTime'),
+    }),
+    status === 'disputed' && disputeReason && `“${disputeReason}”`,
+    isDisputedAndUnderway &&
+      viewer === 'poster' &&
+      t(canCancel ? 'noShow.cancelToday' : 'noShow.completesUnlessUpheld'),
+  ]
   return (
-    <Banner
-      tone={NO_SHOW_TONES[status] ?? 'neutral'}
-      title={t(`noShow.statuses.${status}.title`)}
-      text={status === 'disputed' && disputeReason ? `${text}\n“${disputeReason}”` : text}
-    />
+    <>
+      <Banner
+        tone={NO_SHOW_TONES[status] ?? 'neutral'}
+        title={t(`noShow.statuses.${status}.title`)}
+        text={lines.filter(Boolean).join('\n')}
+      />
+      {canCancel && (
+        <Button label={t('noShow.cancel')} variant="outline" isCompact isWrite onPress={onCancel} />
+      )}
+    </>
   )
+}
+
+/** Without a contact number, the other party can only write. */
+export function ContactNumberBanner() {
+  const { t } = useTranslation()
+  if (useAccount().phone) return null
+  const action = { label: t('common.set'), onPress: () => router.push('/settings/account') }
+  return <Banner tone="neutral" icon="call" text={t('account.addPhone')} action={action} />
 }
 
 export function CancellationBanner({ order }) {

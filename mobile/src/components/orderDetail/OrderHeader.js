@@ -10,6 +10,7 @@ import { colors } from '@/src/config/theme'
 import { useServerNow } from '@/src/hooks/useServerNow'
 import { formatDuration, formatSchedule } from '@/src/utils/formatDates'
 import { joinParts } from '@/src/utils/formatOrders'
+import { hasOpenNoShow } from '@/src/utils/orderStatus'
 
 const STEP_STATES = ['open', 'assigned', 'in_progress', 'completed']
 const MINUTE_MS = 60_000
@@ -37,10 +38,13 @@ function ScheduleLine({ order }) {
 
 function OrderProgress({ order }) {
   const { t } = useTranslation()
+  const isReported = order.state === 'in_progress' && hasOpenNoShow(order)
   const stepIndex = STEP_STATES.indexOf(order.state)
   return (
     <>
-      <HeaderTexts title={t(`order.headlines.${order.state}`)}>
+      <HeaderTexts
+        title={t(isReported ? 'order.headlines.no_show' : `order.headlines.${order.state}`)}
+      >
         <ScheduleLine order={order} />
       </HeaderTexts>
       {stepIndex >= 0 && (
@@ -53,9 +57,15 @@ function OrderProgress({ order }) {
   )
 }
 
+function getTitleKey(order, viewer) {
+  if (viewer === 'operator') return 'order.myJob'
+  if (viewer === 'poster' && order.isLinkedHandover) return 'handover.title'
+  return `order.types.${order.type}.title`
+}
+
 export function OrderHeader({ order, viewer, onBiddingEnd }) {
   const { t } = useTranslation()
-  const title = t(viewer === 'operator' ? 'order.myJob' : `order.types.${order.type}.title`)
+  const title = t(getTitleKey(order, viewer))
 
   if (order.state === 'bidding') {
     return (

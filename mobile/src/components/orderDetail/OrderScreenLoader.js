@@ -19,5 +19,7 @@ export function OrderScreenLoader({ title, Content }) {
   const order = getVisibleData(query)
 
   if (!order) return <FallbackScreen header={<StackHeader title={title} />} query={query} />
-  return <Content order={order} viewer={getViewer(order, account.id)} query={query} />
+  return (
+    <Content key={order.id} order={order} viewer={getViewer(order, account.id)} query={query} />
+  )
 }

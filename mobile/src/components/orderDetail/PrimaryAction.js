@@ -4,6 +4,7 @@ import { Button } from '@/src/components/common/Button'
 import { startRepeatOrder } from '@/src/components/posting/startPosting'
 import { UNDERWAY_STATES } from '@/src/constants/orders'
 import { isNoShowReplacement } from '@/src/utils/orderDraft'
+import { hasOpenNoShow } from '@/src/utils/orderStatus'
 
 // The first of these that the server allows is the screen's yellow button.
 const PRIORITY = [
@@ -17,10 +18,12 @@ const PRIORITY = [
 ]
 
 export function getPrimaryAction(order, viewer) {
-  const action = PRIORITY.find((name) => order.allowedActions.includes(name))
+  // Completing would withdraw the report, so it is never the suggested step.
+  const isSuggested = (name) => name !== 'complete' || !hasOpenNoShow(order)
+  const action = PRIORITY.find((name) => order.allowedActions.includes(name) && isSuggested(name))
   if (action) return action
   if (!UNDERWAY_STATES.includes(order.state) || viewer === 'visitor') return null
-  return viewer === 'operator' ? 'directions' : 'chat'
+  return viewer === 'operator' && !order.isHandedOver ? 'directions' : 'chat'
 }
 
 export function getPostAgainLabelKey(order) {
@@ -40,7 +43,7 @@ export function PrimaryActionButton({ action, order, openSheet }) {
     post_again: { label: t(getPostAgainLabelKey(order)), onPress: () => startRepeatOrder(order) },
     rate: { label: t('rating.rate'), onPress: () => router.push(`/orders/${order.id}/rate`) },
     chat: {
-      label: t('chat.open'),
+      label: t(`chat.open.${order.counterpartProfile?.role}`),
       icon: 'chatbubble-ellipses',
       isWrite: false,
       onPress: () => router.push(`/chat/${order.threadId}`),

@@ -4,7 +4,7 @@ import { AmountField } from '@/src/components/common/AmountField'
 import { ActionSheet } from '@/src/components/common/Sheet'
 import { Text } from '@/src/components/common/Text'
 import { OrderSummary } from '@/src/components/orders/OrderSummary'
-import { PriceGuide } from '@/src/components/posting/PriceGuide'
+import { PriceGuide, usePriceGuide } from '@/src/components/posting/PriceGuide'
 import limits from '@/src/config/limits.json'
 import { useSheetAction } from '@/src/hooks/useAction'
 import { useForm } from '@/src/hooks/useForm'
@@ -15,6 +15,7 @@ const SUGGESTED_RAISE_KRW = 50_000
 
 export function RaisePriceSheet({ order, onClose }) {
   const { t } = useTranslation()
+  const priceGuide = usePriceGuide(order.bucketClass)
   const suggestedKrw = Math.min(order.priceKrw + SUGGESTED_RAISE_KRW, limits.MAX_DAILY_PRICE_KRW)
 
   function validatePrice(priceKrw) {
@@ -22,26 +23,30 @@ export function RaisePriceSheet({ order, onClose }) {
     return t('raisePrice.notHigher', { price: formatWon(order.priceKrw) })
   }
 
-  const { values, getFieldProps, handleSubmit } = useForm({ priceKrw: suggestedKrw }, (form) => ({
-    priceKrw: validatePrice(form.priceKrw),
+  const form = useForm({ priceKrw: suggestedKrw }, ({ priceKrw }) => ({
+    priceKrw: validatePrice(priceKrw),
   }))
-  const raising = useSheetAction(() => raisePrice(order.id, values), t('raisePrice.done'), onClose)
+  const raising = useSheetAction(
+    () => raisePrice(order.id, form.values),
+    t('raisePrice.done'),
+    onClose,
+  )
 
   return (
     <ActionSheet
       title={t('raisePrice.open')}
       confirmLabel={t('raisePrice.confirm')}
       action={raising}
-      onConfirm={handleSubmit(raising.run)}
+      form={form}
       onClose={onClose}
     >
       <OrderSummary order={order} />
       <AmountField
         label={t('raisePrice.newPrice')}
         orderType="general"
-        {...getFieldProps('priceKrw')}
+        {...form.getFieldProps('priceKrw')}
       />
-      <PriceGuide bucketClass={order.bucketClass} />
+      <PriceGuide guide={priceGuide} />
       <Text>{t('raisePrice.remaining', { count: order.remainingPriceRaises })}</Text>
     </ActionSheet>
   )

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { PagedList } from '@/src/components/common/PagedList'
 import { SectionTitle } from '@/src/components/common/SectionTitle'
+import { useAccount } from '@/src/hooks/useAccount'
 import { flattenPages } from '@/src/utils/collections'
 import { OrderCard } from './OrderCard'
 
@@ -21,18 +22,14 @@ function buildRows(orders, hasMore) {
   })
 }
 
-export function GroupedOrderList({
-  query,
-  orders = flattenPages(query.data),
-  canRepeat,
-  ...listProps
-}) {
+export function GroupedOrderList({ query, orders = flattenPages(query.data), ...listProps }) {
   const { t } = useTranslation()
+  const { id: userId, restrictedUntil } = useAccount()
 
   function renderRow({ item }) {
     if (item.group)
       return <SectionTitle title={t(`order.groups.${item.group}`)} count={item.count} />
-    return <OrderCard order={item} canRepeat={canRepeat} />
+    return <OrderCard order={item} canRepeat={item.posterId === userId && !restrictedUntil} />
   }
 
   return (

@@ -18,6 +18,7 @@ import { UNASSIGNED_STATES, UNDERWAY_STATES } from '@/src/constants/orders'
 import { useAction } from '@/src/hooks/useAction'
 import { formatWon } from '@/src/utils/formatNumbers'
 import { getOrderPrice } from '@/src/utils/formatOrders'
+import { hasOpenNoShow } from '@/src/utils/orderStatus'
 import { InlineCountdown } from './Countdown'
 import { OrderStateBadge, OrderTypeBadge } from './OrderBadges'
 import { OrderHeadline } from './OrderSummary'
@@ -78,6 +79,7 @@ function PastOrderActions({ order, canRepeat }) {
 export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
   const { t } = useTranslation()
   const priceKrw = getOrderPrice(order)
+  const isRepeatable = canRepeat && !order.isLinkedHandover
   const isUnderway = UNDERWAY_STATES.includes(order.state)
   const isClosed = !isUnderway && !UNASSIGNED_STATES.includes(order.state)
 
@@ -89,6 +91,9 @@ export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
             <OrderTypeBadge type={order.type} />
             {order.state === 'bidding' && <InlineCountdown order={order} />}
             {isClosed && <OrderStateBadge state={order.state} />}
+            {hasOpenNoShow(order) && <Badge tone="danger" label={t('noShow.badge')} />}
+            {order.isHandedOver && <Badge tone="info" label={t('handover.handedOverBadge')} />}
+            {order.isLinkedHandover && <Badge tone="info" label={t('handover.title')} />}
           </Row>
           {priceKrw ? <Text variant="heading">{formatWon(priceKrw)}</Text> : null}
           {order.state === 'bidding' && (
@@ -106,8 +111,8 @@ export const OrderCard = memo(function OrderCard({ order, canRepeat }) {
           <CounterpartRow order={order} />
         </>
       )}
-      {isClosed && (order.isRatingDue || canRepeat) && (
-        <PastOrderActions order={order} canRepeat={canRepeat} />
+      {isClosed && (order.isRatingDue || isRepeatable) && (
+        <PastOrderActions key={order.id} order={order} canRepeat={isRepeatable} />
       )}
     </Card>
   )

@@ -1,12 +1,9 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { TextButton } from '@/src/components/common/Button'
-import { Card } from '@/src/components/common/Card'
-import { MachineThumbnail } from '@/src/components/common/Excavator'
-import { Column, Row } from '@/src/components/common/Layout'
-import { MutedText, Text } from '@/src/components/common/Text'
+import { ListRow, RowGroup } from '@/src/components/common/ListRow'
+import { MutedText } from '@/src/components/common/Text'
 import { formatWon } from '@/src/utils/formatNumbers'
-import { formatMachine, joinParts } from '@/src/utils/formatOrders'
+import { formatMachine, formatMachineOptions, joinParts } from '@/src/utils/formatOrders'
 import { STEP_ROUTES } from './startPosting'
 
 /** The answers of the first two steps, which "Post again" skips. */
@@ -14,20 +11,18 @@ export function DraftSummaryCard({ draft }) {
   const { t } = useTranslation()
   const hasPrice = draft.type === 'general' && draft.priceKrw
   return (
-    <Card>
-      <Row gap="md">
-        <MachineThumbnail bucketClass={draft.bucketClass} width={56} />
-        <Column isFlexible>
-          <Text variant="strong">{formatMachine(draft)}</Text>
-          <MutedText>
-            {joinParts([
-              t(`order.types.${draft.type}.title`),
-              hasPrice && formatWon(draft.priceKrw),
-            ])}
-          </MutedText>
-        </Column>
-        <TextButton label={t('common.change')} onPress={() => router.dismissTo(STEP_ROUTES.type)} />
-      </Row>
-    </Card>
+    <RowGroup>
+      <ListRow
+        title={t(`order.types.${draft.type}.title`)}
+        trailing={<MutedText>{t('common.change')}</MutedText>}
+        onPress={() => router.dismissTo(STEP_ROUTES.type)}
+      />
+      <ListRow
+        title={joinParts([formatMachine(draft), hasPrice && formatWon(draft.priceKrw)])}
+        subtitle={formatMachineOptions(draft)}
+        trailing={<MutedText>{t('common.change')}</MutedText>}
+        onPress={() => router.dismissTo(STEP_ROUTES.machine)}
+      />
+    </RowGroup>
   )
 }

@@ -15,17 +15,20 @@ import { validateMachineStep } from '@/src/utils/orderValidation'
 import { FormErrorSummary } from './FormErrorSummary'
 import { PaymentTermField } from './PaymentTermField'
 import { PostStepScreen } from './PostStepScreen'
-import { PriceGuide } from './PriceGuide'
+import { PriceGuide, usePriceGuide } from './PriceGuide'
 import { STEP_ROUTES } from './startPosting'
 import { useDraftForm } from './useDraftForm'
 
 export function MachineStepScreen() {
   const { t } = useTranslation()
   const { draft, errors, getFieldProps, handleSubmit } = useDraftForm(validateMachineStep)
+  const priceGuide = usePriceGuide(draft.type === 'general' ? draft.bucketClass : null)
   const [isGuideOpen, setIsGuideOpen] = useState(false)
 
   function applyRecommendation({ bucketClass, attachments }) {
-    updateDraft({ bucketClass, attachments: [...new Set([...draft.attachments, ...attachments])] })
+    // The guide decides only about the breaker, so the other attachments stay.
+    const otherAttachments = draft.attachments.filter((attachment) => attachment !== 'breaker')
+    updateDraft({ bucketClass, attachments: [...attachments, ...otherAttachments] })
     setIsGuideOpen(false)
   }
 
@@ -56,9 +59,10 @@ export function MachineStepScreen() {
             <AmountField
               label={t('post.fields.priceKrw')}
               orderType={draft.type}
+              firstStepKrw={priceGuide?.lowKrw}
               {...getFieldProps('priceKrw')}
             />
-            {draft.bucketClass && <PriceGuide bucketClass={draft.bucketClass} />}
+            <PriceGuide guide={priceGuide} />
           </Column>
         )}
         <UndercarriageField {...getFieldProps('undercarriage')} />

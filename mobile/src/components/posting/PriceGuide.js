@@ -7,9 +7,13 @@ import { colors } from '@/src/config/theme'
 import { useScreenQuery } from '@/src/hooks/useScreenQuery'
 import { formatSpokenWon } from '@/src/utils/formatNumbers'
 
-export function PriceGuide({ bucketClass }) {
+/** Undefined while it loads, and without a `bucketClass`. */
+export function usePriceGuide(bucketClass) {
+  return useScreenQuery({ ...getPriceGuideQuery(bucketClass), enabled: bucketClass !== null }).data
+}
+
+export function PriceGuide({ guide }) {
   const { t } = useTranslation()
-  const { data: guide } = useScreenQuery(getPriceGuideQuery(bucketClass))
   if (!guide) return null
 
   const rangeKey = guide.lowKrw === guide.highKrw ? 'post.priceGuideSingle' : 'post.priceGuide'

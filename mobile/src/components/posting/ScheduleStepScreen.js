@@ -1,27 +1,29 @@
 import { Redirect, router, useIsFocused } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { postOrder } from '@/src/api/orders'
-import { AddressField, SUGGESTIONS_HEIGHT } from '@/src/components/common/AddressField'
-import { Banner, ErrorBanner } from '@/src/components/common/Banner'
+import {
+  AddressField,
+  isAddressError,
+  SUGGESTIONS_HEIGHT,
+} from '@/src/components/common/AddressField'
+import { ErrorBanner } from '@/src/components/common/Banner'
 import { Button } from '@/src/components/common/Button'
 import { FormBody } from '@/src/components/common/Screen'
 import { TextField } from '@/src/components/common/TextField'
 import limits from '@/src/config/limits.json'
 import { useAction } from '@/src/hooks/useAction'
 import { finishDraft, renewIdempotencyKey, useDraftStore } from '@/src/stores/draftStore'
-import { dialPhoneNumber } from '@/src/utils/externalLinks'
 import { toOrderInput } from '@/src/utils/orderDraft'
 import { validateMachineStep, validateScheduleStep } from '@/src/utils/orderValidation'
 import { hasErrors } from '@/src/utils/validation'
 import { DraftSummaryCard } from './DraftSummaryCard'
 import { FormErrorSummary } from './FormErrorSummary'
+import { GasLineBanner } from './GasLineBanner'
 import { PostStepScreen } from './PostStepScreen'
 import { ScheduleFields } from './ScheduleFields'
 import { STEP_ROUTES } from './startPosting'
 import { UrgentTooLateBanner, useIsUrgentTooLate } from './UrgentTooLateBanner'
 import { useDraftForm } from './useDraftForm'
-
-const GAS_LINE_HOTLINE = '1644-0001'
 
 function showPostedOrder(order) {
   finishDraft()
@@ -50,7 +52,7 @@ export function ScheduleStepScreen() {
   const footer = (
     <>
       <FormErrorSummary errors={errors} />
-      <ErrorBanner error={posting.error} />
+      {!isAddressError(posting.error) && <ErrorBanner error={posting.error} />}
       <Button
         label={t('post.submit')}
         isWrite
@@ -72,6 +74,7 @@ export function ScheduleStepScreen() {
           submitAction={posting}
           {...getFieldProps('siteAddress')}
         />
+        <GasLineBanner />
         <TextField
           label={t('post.fields.description')}
           placeholder={t('post.descriptionPlaceholder')}
@@ -84,12 +87,6 @@ export function ScheduleStepScreen() {
           placeholder={t('post.accessNotePlaceholder')}
           hint={t('post.accessNoteHint')}
           {...getFieldProps('accessNote')}
-        />
-        <Banner
-          icon="warning"
-          title={t('post.gasTitle')}
-          text={t('post.gasText', { phoneNumber: GAS_LINE_HOTLINE })}
-          action={{ label: t('order.call'), onPress: () => dialPhoneNumber(GAS_LINE_HOTLINE) }}
         />
       </FormBody>
     </PostStepScreen>

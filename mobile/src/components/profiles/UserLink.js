@@ -9,12 +9,12 @@ import { colors, sizes, spacing } from '@/src/config/theme'
 import { UserName } from './UserName'
 
 /** A person's row, which opens their profile in `role`. */
-export function UserLink({ user, role, subtitle }) {
+export function UserLink({ user, role, params, subtitle }) {
   const isDeleted = user.displayName === null
   return (
     <Touchable
       disabled={isDeleted}
-      onPress={() => router.push({ pathname: `/users/${user.id}`, params: { role } })}
+      onPress={() => router.push({ pathname: `/users/${user.id}`, params: { role, ...params } })}
       style={styles.link}
     >
       <Avatar name={user.displayName} />

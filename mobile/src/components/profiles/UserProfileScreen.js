@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getProfileQuery } from '@/src/api/profiles'
+import { ChooseFromProfile, useListedBid } from '@/src/components/bids/ChooseFromProfile'
 import { BlockSheet } from '@/src/components/blocks/BlockSheet'
 import { StackHeader } from '@/src/components/common/Header'
 import { ListRow, RowGroup } from '@/src/components/common/ListRow'
@@ -15,7 +16,8 @@ import { ProfileIdentity, ReputationCards } from './ProfileParts'
 
 export function UserProfileScreen() {
   const { t } = useTranslation()
-  const { userId, role } = useLocalSearchParams()
+  const { userId, role, ...bidParams } = useLocalSearchParams()
+  const listedBid = useListedBid(bidParams)
   const isOwnProfile = useAccount().id === userId
   const [isBlockSheetOpen, setIsBlockSheetOpen] = useState(false)
   const query = useScreenQuery(getProfileQuery(userId, role))
@@ -29,7 +31,11 @@ export function UserProfileScreen() {
   if (!profile) return <FallbackScreen header={header} query={query} />
 
   return (
-    <Screen header={header} query={query}>
+    <Screen
+      header={header}
+      query={query}
+      footer={listedBid && <ChooseFromProfile {...listedBid} />}
+    >
       <ScrollBody onRefresh={query.refetch}>
         <ReputationCards profile={profile} />
         {profile.role === 'operator' && <EquipmentCard equipment={profile.equipment} />}

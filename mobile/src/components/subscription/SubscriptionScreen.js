@@ -13,7 +13,7 @@ import { ProgressBar } from '@/src/components/common/Progress'
 import { FallbackScreen } from '@/src/components/common/QueryFallback'
 import { Screen, ScrollBody } from '@/src/components/common/Screen'
 import { Heading, MutedText, Text } from '@/src/components/common/Text'
-import { colors, spacing } from '@/src/config/theme'
+import { colors } from '@/src/config/theme'
 import { useScreenQuery } from '@/src/hooks/useScreenQuery'
 import { formatInstant } from '@/src/utils/formatDates'
 import { formatWon } from '@/src/utils/formatNumbers'
@@ -54,18 +54,12 @@ function PlanCard({ plan, isCurrent, isSelected, onPress }) {
   const limitKey = plan.actionLimit === null ? 'subscription.unlimited' : 'subscription.limit'
   return (
     <OptionCard isSelected={isSelected} onPress={onPress}>
-      <Row isSpread wraps style={styles.plan}>
-        <Column>
-          <Row>
-            <Text variant="title">{t(`subscription.tiers.${plan.tier}`)}</Text>
-            {isCurrent && <Badge label={t('subscription.current')} />}
-          </Row>
-          <MutedText>{t(limitKey, { limit: plan.actionLimit })}</MutedText>
-        </Column>
-        <Text variant="heading">
-          {t('subscription.price', { price: formatWon(plan.priceKrw) })}
-        </Text>
+      <Row wraps>
+        <Text variant="title">{t(`subscription.tiers.${plan.tier}`)}</Text>
+        {isCurrent && <Badge label={t('subscription.current')} />}
       </Row>
+      <Text variant="strong">{t('subscription.price', { price: formatWon(plan.priceKrw) })}</Text>
+      <MutedText>{t(limitKey, { limit: plan.actionLimit })}</MutedText>
     </OptionCard>
   )
 }
@@ -143,6 +137,5 @@ export function SubscriptionScreen() {
 }
 
 const styles = StyleSheet.create({
-  plan: { paddingVertical: spacing.sm },
   links: { justifyContent: 'center', rowGap: 0 },
 })

@@ -36,7 +36,7 @@ export function WorkDayCard({ day, isOperator, onOpen }) {
       {actionKey && (
         <Button
           label={t(actionKey)}
-          variant={actionKey === 'workRecord.edit' ? 'outline' : 'dark'}
+          variant={actionKey === 'workRecord.edit' ? 'outline' : 'primary'}
           isCompact
           isWrite
           onPress={() => onOpen(day)}

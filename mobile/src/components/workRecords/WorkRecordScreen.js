@@ -45,6 +45,7 @@ function WorkRecords({ order, viewer }) {
     <Button
       label={t('workRecord.share')}
       icon="share-outline"
+      variant="dark"
       isDisabled={records.length === 0}
       isLoading={sharing.isPending}
       onPress={sharing.run}

@@ -44,6 +44,7 @@ test("deletes the operator's unconfirmed entry", async () => {
   await renderAsOperator()
   await pressButton(t('workRecord.edit'))
   await pressButton(t('workRecord.delete'))
+  await pressButton(t('common.delete'))
   expect(screen.getByText(t('workRecord.statuses.missing'))).toBeVisible()
 })
 

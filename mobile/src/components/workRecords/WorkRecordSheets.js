@@ -1,7 +1,7 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { confirmWorkRecord, deleteWorkRecord, saveWorkRecord } from '@/src/api/workRecords'
-import { ErrorBanner } from '@/src/components/common/Banner'
 import { TextButton } from '@/src/components/common/Button'
 import { Field, getInputFrameStyle } from '@/src/components/common/Field'
 import { Column, layoutStyles } from '@/src/components/common/Layout'
@@ -43,39 +43,71 @@ function HoursField({ value, onChange }) {
   )
 }
 
+function RecordSummary({ record }) {
+  const { t } = useTranslation()
+  return (
+    <Column gap="xs">
+      <Text variant="strong">{formatDate(record.workDate)}</Text>
+      <Text variant="hero">{t('dates.hours', { count: record.hours })}</Text>
+      {record.note !== '' && <Text>{record.note}</Text>}
+    </Column>
+  )
+}
+
 export function EditWorkRecordSheet({ order, day, onClose }) {
   const { t } = useTranslation()
   const { workDate, record } = day
-  const { values, getFieldProps, handleSubmit } = useForm(
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
+  const form = useForm(
     { workDate, hours: record?.hours ?? USUAL_HOURS, note: record?.note ?? '' },
     ({ note }) => ({ note: validateLength(note, limits.MAX_NOTE_LENGTH) }),
   )
-  const saving = useSheetAction(() => saveWorkRecord(order.id, values), t('common.saved'), onClose)
+  const saving = useSheetAction(
+    () => saveWorkRecord(order.id, form.values),
+    t('common.saved'),
+    onClose,
+  )
   const deleting = useSheetAction(
     () => deleteWorkRecord(order.id, workDate),
     t('workRecord.deleted'),
     onClose,
   )
 
+  if (isConfirmingDelete) {
+    return (
+      <ActionSheet
+        title={t('workRecord.deleteTitle')}
+        confirmLabel={t('common.delete')}
+        action={deleting}
+        isDestructive
+        onClose={() => setIsConfirmingDelete(false)}
+      >
+        <RecordSummary record={record} />
+      </ActionSheet>
+    )
+  }
   return (
     <ActionSheet
       title={formatDate(workDate)}
       confirmLabel={t('common.save')}
       action={saving}
-      onConfirm={handleSubmit(saving.run)}
+      form={form}
       onClose={onClose}
     >
-      <HoursField {...getFieldProps('hours')} />
+      <HoursField {...form.getFieldProps('hours')} />
       <TextField
         label={t('workRecord.note')}
         placeholder={t('workRecord.notePlaceholder')}
         multiline
         characterLimit={limits.MAX_NOTE_LENGTH}
-        {...getFieldProps('note')}
+        {...form.getFieldProps('note')}
       />
-      <ErrorBanner error={deleting.error} />
       {record && (
-        <TextButton label={t('workRecord.delete')} color={colors.danger} onPress={deleting.run} />
+        <TextButton
+          label={t('workRecord.delete')}
+          color={colors.danger}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
       )}
     </ActionSheet>
   )
@@ -96,11 +128,7 @@ export function ConfirmWorkRecordSheet({ order, day, onClose }) {
       action={confirming}
       onClose={onClose}
     >
-      <Column gap="xs">
-        <Text variant="strong">{formatDate(record.workDate)}</Text>
-        <Text variant="hero">{t('dates.hours', { count: record.hours })}</Text>
-        {record.note !== '' && <Text>{record.note}</Text>}
-      </Column>
+      <RecordSummary record={record} />
       <MutedText>{t('workRecord.freezes')}</MutedText>
     </ActionSheet>
   )
