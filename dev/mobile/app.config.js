@@ -4,5 +4,4 @@ module.exports = {
   ...appConfig,
   platforms: [...appConfig.platforms, 'web'],
   web: { output: 'single', favicon: appConfig.icon },
-  extra: { ...appConfig.extra, apiPort: process.env.PORT ?? '8000' },
 }

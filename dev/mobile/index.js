@@ -17,7 +17,7 @@ const adapters = { ...platformAdapters, billing: fakeBilling }
 // By default the server runs on the machine that serves this bundle.
 const host = Constants.expoConfig.hostUri?.split(':')[0] ?? '127.0.0.1'
 const apiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${Constants.expoConfig.extra.apiPort}`
+  process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`
 
 function DevelopmentApp() {
   return (

@@ -5,6 +5,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 import { getText } from './texts'
 
+// Set this key to "unavailable" to see the screen as a release without a store shows it.
+const AVAILABILITY_KEY = 'hansap.development.billing'
+
 /** While a purchase is open, `resolveOutcome` takes "succeed", "cancel" or "fail". */
 export const useSandboxStore = create(() => ({ resolveOutcome: null }))
 
@@ -22,7 +25,10 @@ function getStorageKey() {
 
 /** @type {import('@/src/adapters/context').Billing} */
 export const fakeBilling = {
-  getPlans: async () => [{ tier: 'lite' }, { tier: 'vip' }],
+  async getPlans() {
+    if ((await AsyncStorage.getItem(AVAILABILITY_KEY)) === 'unavailable') return []
+    return [{ tier: 'lite' }, { tier: 'vip' }]
+  },
 
   async purchase(tier) {
     const outcome = await askForOutcome()

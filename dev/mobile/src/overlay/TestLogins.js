@@ -49,5 +49,5 @@ export function TestLogins() {
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', right: 88 },
+  position: { position: 'absolute', right: 104 },
 })
