@@ -47,7 +47,7 @@ test('a first-time client gets a machine, its price range and the gas line remin
   await pressButton(page, 'Not sure which machine?')
   await chooseOption(page, 'Pipes or farmland')
   await chooseOption(page, 'Under 2.2 m')
-  await pressButton(page, 'Use this machine')
+  await pressButton(page, 'Use 0.1 m³ mini')
 
   await expect(page.getByRole('radio', { name: '0.1 m³ mini' })).toBeChecked()
   await expectText(page, '10 jobs in the last 90 days paid ₩520,000 to ₩570,000')

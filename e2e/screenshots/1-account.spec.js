@@ -1,7 +1,7 @@
 import { test } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
 import { openAsClient, openAsNewClient, openAsNewOperator, openAsOperator } from './arrangements'
-import { defineScreenshot, scrollToEnd } from './capture'
+import { defineDataStates, defineScreenshot } from './capture'
 import { Marketplace, PHOTO_PATH } from '../support/Marketplace'
 import { pressButton } from '../support/phone'
 
@@ -46,7 +46,8 @@ defineScreenshot('setup', openSignedOut, async (page, t) => {
 })
 
 defineScreenshot('profile', openAsOperator('/profile'))
-defineScreenshot('profile-end', openAsOperator('/profile'), scrollToEnd)
+defineScreenshot('profile-end', openAsOperator('/profile'))
+defineDataStates('profile', openAsOperator('/profile'), /^\/users\//)
 defineScreenshot('profile-new', openAsNewOperator('/profile'))
 defineScreenshot('profile-of-operator', async (marketplace) => ({
   user: await marketplace.createClient(),
@@ -83,6 +84,11 @@ defineScreenshot(
 )
 
 defineScreenshot('subscription', openAsOperator('/subscription'))
+defineDataStates('subscription', openAsOperator('/subscription'), /^\/subscription$/)
+defineScreenshot(
+  'subscription-unavailable',
+  openAsOperator('/subscription', { 'hansap.development.billing': 'unavailable' }),
+)
 defineScreenshot('subscription-limit', async (marketplace) => {
   const user = await marketplace.createOperator()
   const period = (await marketplace.getDate(0)).slice(0, 7)

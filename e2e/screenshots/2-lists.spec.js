@@ -7,7 +7,7 @@ import {
   openAsOperator,
   signInOperator,
 } from './arrangements'
-import { defineScreenshot, scrollToEnd } from './capture'
+import { defineDataStates, defineScreenshot } from './capture'
 import { pressButton } from '../support/phone'
 
 function chooseChip(key) {
@@ -25,30 +25,13 @@ const LISTS = {
   notifications: ['/notifications', openAsClient, openAsNewClient, '/notifications'],
 }
 
-async function reloadWithoutCache(page, apiPath, handleRequest) {
-  await page.route(
-    (url) => url.pathname === apiPath && url.origin !== new URL(page.url()).origin,
-    handleRequest,
-  )
-  await page.addInitScript(() => localStorage.removeItem('hansap.cache'))
-  await page.reload()
-}
-
 for (const [name, [path, openWithData, openEmpty, apiPath]] of Object.entries(LISTS)) {
   defineScreenshot(name, openWithData(path))
   defineScreenshot(`${name}-empty`, openEmpty(path))
-  defineScreenshot(`${name}-offline`, openWithData(path), (page) => page.context().setOffline(true))
-  defineScreenshot(`${name}-loading`, openWithData(path), async (page, t) => {
-    await reloadWithoutCache(page, apiPath, () => {})
-    await page.getByRole('progressbar', { name: t('states.loading') }).waitFor()
-  })
-  defineScreenshot(`${name}-error`, openWithData(path), async (page, t) => {
-    await reloadWithoutCache(page, apiPath, (route) => route.abort())
-    await page.getByText(t('states.errorTitle')).waitFor()
-  })
+  defineDataStates(name, openWithData(path), new RegExp(`^${apiPath}$`))
 }
 
-defineScreenshot('home-past', openAsClient('/home'), scrollToEnd)
+defineScreenshot('home-end', openAsClient('/home'))
 defineScreenshot(
   'home-notifications-off',
   openAsNewClient('/home', { 'hansap.development.pushPermission': 'denied' }),
@@ -101,7 +84,7 @@ async function openSeededRoom(marketplace) {
 }
 
 defineScreenshot('chat-room', openSeededRoom)
-defineScreenshot('chat-room-offline', openSeededRoom, (page) => page.context().setOffline(true))
+defineDataStates('chat-room', openSeededRoom, /\/messages$/)
 defineScreenshot('chat-room-menu', openSeededRoom, (page, t) => pressButton(page, t('common.menu')))
 defineScreenshot('chat-room-block-sheet', openSeededRoom, async (page, t) => {
   await pressButton(page, t('common.menu'))

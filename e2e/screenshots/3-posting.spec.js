@@ -1,5 +1,5 @@
 import { openAsClient } from './arrangements'
-import { defineScreenshot, scrollToEnd } from './capture'
+import { defineScreenshot } from './capture'
 import { chooseOption, pressButton } from '../support/phone'
 
 const openHome = openAsClient('/home')
@@ -24,9 +24,8 @@ function getAddressInput(page, t) {
 
 defineScreenshot('post-type', openHome, (page, t) => pressButton(page, t('post.title')))
 defineScreenshot('post-machine', openHome, (page, t) => openMachineStep(page, t, 'urgent'))
-defineScreenshot('post-machine-price', openHome, async (page, t) => {
+defineScreenshot('post-machine-end', openHome, async (page, t) => {
   await openMachineStep(page, t)
-  await scrollToEnd(page)
 })
 defineScreenshot('post-machine-invalid', openAsClient('/post/machine'), (page, t) =>
   pressButton(page, t('common.next')),
@@ -48,5 +47,4 @@ defineScreenshot('post-address-not-found', openHome, async (page, t) => {
   await openScheduleStep(page, t)
   await getAddressInput(page, t).fill('없는동네 123')
   await pressButton(page, t('post.submit'))
-  await scrollToEnd(page)
 })

@@ -10,7 +10,8 @@ import {
   signInClient,
   signInOperator,
 } from './arrangements'
-import { defineScreenshot, scrollToEnd } from './capture'
+import { defineDataStates, defineScreenshot } from './capture'
+import { HOUR_MS } from '../support/Marketplace'
 import { pressButton } from '../support/phone'
 
 function createPressStep(key, values) {
@@ -37,6 +38,29 @@ const createBidOrder = extendJob(createUrgentOrder, async (marketplace, { operat
   await marketplace.placeBid(senior, order, 750_000, '브레이커 달고 바로 출발할 수 있습니다.')
   await marketplace.placeBid(await marketplace.createOperator(LONG_NAME), order, 780_000)
 })
+async function createMonthlyOrder(marketplace) {
+  const client = await signInClient(marketplace)
+  const operator = await signInOperator(marketplace)
+  const order = await marketplace.postMonthlyOrder(client, { bucketClass: '1.0', ...FULL_TERMS })
+  await marketplace.placeBid(operator, order, 13_500_000)
+  await marketplace.placeBid(await marketplace.signIn('senior@example.com'), order, 14_000_000)
+  return { client, operator, order }
+}
+
+const createStartedMonthlyJob = extendJob(
+  createMonthlyOrder,
+  async (marketplace, { client, operator, order }) => {
+    const [bid] = (await marketplace.request(client, 'GET', `/orders/${order.id}/bids`)).items
+    await marketplace.performAction(client, order, 'choose', {
+      bidId: bid.id,
+      amountKrw: bid.amountKrw,
+    })
+    await marketplace.advanceClockTo(Date.parse(order.startsAt) + 50 * HOUR_MS)
+    const record = { workDate: order.workDate, hours: 8 }
+    await marketplace.performAction(operator, order, 'work-records', record)
+    await marketplace.performAction(client, order, `work-records/${order.workDate}/confirm`, record)
+  },
+)
 const createLostBid = extendJob(createBidOrder, async (marketplace, { client, order }) => {
   const [, bid] = (await marketplace.request(client, 'GET', `/orders/${order.id}/bids`)).items
   await marketplace.performAction(client, order, 'choose', {
@@ -68,7 +92,7 @@ const createDisputedJob = extendJob(createReportedJob, async (marketplace, { ope
   await marketplace.performAction(operator, order, 'no-show/dispute', { reason })
 })
 const createUpheldNoShow = extendJob(createReportedJob, async (marketplace) => {
-  await marketplace.advanceClock(24 * 3_600_000)
+  await marketplace.advanceClock(24 * HOUR_MS)
 })
 const createRatedJob = extendJob(
   createCompletedJob,
@@ -99,10 +123,8 @@ defineScreenshot(
   createPressStep('cancel.open'),
 )
 defineScreenshot('order-open-operator', openOrder('operator', createOpenOrder))
-defineScreenshot('order-open-operator-end', openOrder('operator', createOpenOrder), scrollToEnd)
-defineScreenshot('order-offline', openOrder('operator', createOpenOrder), (page) =>
-  page.context().setOffline(true),
-)
+defineScreenshot('order-open-operator-end', openOrder('operator', createOpenOrder))
+defineDataStates('order', openOrder('operator', createOpenOrder), /^\/orders\/[^/]+$/)
 defineScreenshot(
   'order-accept-sheet',
   openOrder('operator', createOpenOrder),
@@ -112,7 +134,7 @@ defineScreenshot('order-taken', openOrder('operator', createTakenOrder))
 
 defineScreenshot('bids-waiting', openOrder('client', createUrgentOrder))
 defineScreenshot('bids', openOrder('client', createBidOrder))
-defineScreenshot('bids-end', openOrder('client', createBidOrder), scrollToEnd)
+defineScreenshot('bids-end', openOrder('client', createBidOrder))
 defineScreenshot(
   'bids-choose-sheet',
   openOrder('client', createBidOrder),
@@ -131,9 +153,12 @@ defineScreenshot(
 )
 defineScreenshot('bid-lost', openOrder('operator', createLostBid))
 
+defineScreenshot('monthly-bids', openOrder('client', createMonthlyOrder))
+defineScreenshot('monthly-bid-placed', openOrder('operator', createMonthlyOrder))
+
 defineScreenshot('job-client', openOrder('client', createAssignedJob))
 defineScreenshot('job-operator', openOrder('operator', createAssignedJob))
-defineScreenshot('job-operator-end', openOrder('operator', createAssignedJob), scrollToEnd)
+defineScreenshot('job-operator-end', openOrder('operator', createAssignedJob))
 defineScreenshot(
   'job-directions-sheet',
   openOrder('operator', createAssignedJob),
@@ -182,6 +207,10 @@ defineScreenshot('rate', openOrder('client', createCompletedJob, '/rate'), async
 })
 
 defineScreenshot('work-record-empty', openOrder('operator', createStartedJob, '/work-record'))
+defineScreenshot(
+  'work-record-monthly',
+  openOrder('operator', createStartedMonthlyJob, '/work-record'),
+)
 defineScreenshot('work-record', openOrder('client', createRecordedJob, '/work-record'))
 defineScreenshot(
   'work-record-edit-sheet',

@@ -38,11 +38,12 @@ function scaleText(fontScale) {
   }
 }
 
-async function captureSizes(page, name, language) {
+async function captureSizes(page, name, language, showsEnd) {
   for (const { name: sizeName, width, height, fontScale } of SIZES) {
     await page.setViewportSize({ width, height })
     if (fontScale !== 1) await page.evaluate(scaleText, fontScale)
     await page.waitForTimeout(SETTLING_MS)
+    if (showsEnd) await scrollToEnd(page)
     const file = path.join(OUTPUT_DIRECTORY, `${language}-${sizeName}`, `${name}.png`)
     await page.screenshot({ path: file, style: HIDE_PUSH_BANNER })
   }
@@ -53,6 +54,7 @@ async function captureSizes(page, name, language) {
  *
  * `arrange(marketplace)` returns `{ user, path, storage }`. `act(page, t, arranged)` then brings the
  * screen into the state, once per language, so it must leave the arranged data as it was.
+ * A `name` that ends in "-end" is scrolled to its end.
  */
 export function defineScreenshot(name, arrange, act) {
   test(name, async ({ browser, baseURL }, testInfo) => {
@@ -71,16 +73,37 @@ export function defineScreenshot(name, arrange, act) {
         .getByRole('progressbar', { name: t('states.loading') })
         .waitFor({ state: 'hidden' })
       await act?.(page, t, { marketplace, ...arranged })
-      await captureSizes(page, name, language)
+      await captureSizes(page, name, language, name.endsWith('-end'))
       await page.context().close()
     }
   })
 }
 
-export function scrollToEnd(page) {
-  return page.evaluate(() => {
+async function scrollToEnd(page) {
+  await page.evaluate(() => {
     for (const element of document.querySelectorAll('div')) {
       if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight
     }
+  })
+  await page.waitForTimeout(SETTLING_MS)
+}
+
+/** Restarts the app without its cache, and lets `handleRequest` answer the API's `apiPath`. */
+async function reloadWithoutCache(page, apiUrl, apiPath, handleRequest) {
+  await page.route((url) => url.origin === apiUrl && apiPath.test(url.pathname), handleRequest)
+  await page.addInitScript(() => localStorage.removeItem('hansap.cache'))
+  await page.reload()
+}
+
+/** Captures a screen's offline, loading and error states. `apiPath` matches its main request. */
+export function defineDataStates(name, arrange, apiPath) {
+  defineScreenshot(`${name}-offline`, arrange, (page) => page.context().setOffline(true))
+  defineScreenshot(`${name}-loading`, arrange, async (page, t, { marketplace }) => {
+    await reloadWithoutCache(page, marketplace.apiUrl, apiPath, () => {})
+    await page.getByRole('progressbar', { name: t('states.loading') }).waitFor()
+  })
+  defineScreenshot(`${name}-error`, arrange, async (page, t, { marketplace }) => {
+    await reloadWithoutCache(page, marketplace.apiUrl, apiPath, (route) => route.abort())
+    await page.getByText(t('states.errorTitle')).waitFor()
   })
 }
