@@ -1,6 +1,5 @@
 """Assembly of the HTTP and socket application from settings and adapters."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,7 +7,7 @@ import socketio
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
-from starlette.routing import WebSocketRoute
+from starlette.types import Receive, Scope, Send
 
 from hansap.adapters.protocols import Adapters
 from hansap.addresses.router import router as addresses_router
@@ -18,6 +17,7 @@ from hansap.bids.router import router as bids_router
 from hansap.blocks.router import router as blocks_router
 from hansap.chat.router import router as chat_router
 from hansap.chat.socket_handlers import register_chat_handlers
+from hansap.garbage_collector import configure_garbage_collector
 from hansap.notifications.router import router as notifications_router
 from hansap.operators.router import router as operators_router
 from hansap.orders.list_router import router as order_lists_router
@@ -37,6 +37,7 @@ from hansap.web.request_context import RequestContextMiddleware
 from hansap.work_records.router import router as work_records_router
 
 MAX_BODY_BYTES = 64 * 1024
+SOCKET_PATH = "/socket.io/"
 
 PUBLIC_ROUTERS = (health_router, auth_router)
 # /orders/nearby must precede /orders/{orderId}.
@@ -58,6 +59,15 @@ SIGNED_IN_ROUTERS = (
 )
 
 
+class Application(FastAPI):
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        """Pass sockets straight to Socket.IO. The middleware would hold 7 KB for each open one."""
+        if scope["type"] == "websocket" and scope["path"] == SOCKET_PATH:
+            await self.state.socket_app(scope, receive, send)
+        else:
+            await super().__call__(scope, receive, send)
+
+
 def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
@@ -65,15 +75,14 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     load_address_table()
-    # Keep the start-up objects out of later collections, whose pauses grow with the heap.
-    gc.freeze()
+    configure_garbage_collector()
     yield
     await app.state.runtime.close()
 
 
 def create_api() -> FastAPI:
     """Return the routes alone, which is all that the OpenAPI file needs."""
-    app = FastAPI(
+    app = Application(
         title="Hansap",
         version="1.0.0",
         lifespan=manage_lifespan,
@@ -99,8 +108,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
     app.add_middleware(RequestContextMiddleware, clock=adapters.clock)
-    # Only WebSocket requests reach Socket.IO, whose HTTP transport is unused.
-    app.router.routes.append(
-        WebSocketRoute("/socket.io/", socketio.ASGIApp(runtime.socket_server, socketio_path=None))
-    )
+    app.state.socket_app = socketio.ASGIApp(runtime.socket_server, socketio_path=None)
     return app

@@ -40,11 +40,15 @@ def measure_distance_m(point: Point, center: Point) -> ColumnElement[float]:
     return point.op("<->", precedence=7, return_type=Float())(center)
 
 
+def is_dispatch_distance(distance_m: ColumnElement[float]) -> ColumnElement[bool]:
+    return distance_m <= DISPATCH_RADIUS_M
+
+
 def is_within_dispatch_radius(point: Point, center: Point) -> ColumnElement[bool]:
     """The bounding cube lets an index on `point` stop at the radius."""
     bounding_cube = func.cube_enlarge(center, DISPATCH_RADIUS_M, 3)
     is_in_bounding_cube = point.bool_op("<@", precedence=7)(bounding_cube)
-    return is_in_bounding_cube & (measure_distance_m(point, center) <= DISPATCH_RADIUS_M)
+    return is_in_bounding_cube & is_dispatch_distance(measure_distance_m(point, center))
 
 
 def round_to_km(distance_m: float) -> float:

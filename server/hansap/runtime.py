@@ -24,11 +24,14 @@ class Transaction:
 
 
 class Runtime:
-    def __init__(self, settings: Settings, adapters: Adapters) -> None:
+    def __init__(
+        self, settings: Settings, adapters: Adapters, *, reuses_plans: bool = True
+    ) -> None:
+        """`reuses_plans` suits requests, whose statements take longer to plan than to run."""
         self.settings = settings
         self.adapters = adapters
-        self.engine = create_engine(settings)
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.autocommit_engine = create_engine(settings, reuses_plans=reuses_plans)
+        self.engine = self.autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self.socket_server = create_socket_server(settings.redis_url)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
@@ -40,6 +43,15 @@ class Runtime:
             yield Transaction(session, self.adapters.clock.get_now(), socket_events)
         await socket_events.publish(self.socket_server)
 
+    @asynccontextmanager
+    async def begin_reading(self) -> AsyncIterator[Transaction]:
+        """For a block that writes nothing, and so needs no BEGIN and COMMIT.
+
+        It sees what a READ COMMITTED transaction would: a new snapshot for each statement.
+        """
+        async with AsyncSession(self.autocommit_engine, autoflush=False) as session:
+            yield Transaction(session, self.adapters.clock.get_now(), SocketEventQueue())
+
     async def close(self) -> None:
         await close_socket_server(self.socket_server)
-        await self.engine.dispose()
+        await self.autocommit_engine.dispose()

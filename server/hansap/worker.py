@@ -9,6 +9,7 @@ import uvloop
 from hansap.adapters.production import open_production_adapters
 from hansap.background import run_background_work
 from hansap.database import check_connection
+from hansap.garbage_collector import configure_garbage_collector
 from hansap.logs import configure_logging
 from hansap.runtime import Runtime
 from hansap.settings import ProductionSettings, load_settings
@@ -22,7 +23,9 @@ async def run_worker(settings: ProductionSettings) -> None:
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
 
     async with open_production_adapters(settings) as adapters:
-        runtime = Runtime(settings, adapters)
+        # A plan made while the push queue was empty is quadratic once a broadcast has filled it.
+        runtime = Runtime(settings, adapters, reuses_plans=False)
+        configure_garbage_collector()
         async with run_background_work(runtime):
             logger.info("worker_started")
             await stop_event.wait()

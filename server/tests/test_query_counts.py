@@ -9,7 +9,7 @@ async def count_statements(market, user, path, expected_row_count):
     def record_statement(statement, **_arguments):
         statements.append(statement)
 
-    engine = market.runtime.engine.sync_engine
+    engine = market.runtime.autocommit_engine.sync_engine
     event.listen(engine, "before_cursor_execute", record_statement, named=True)
     try:
         items = await user.load_items(path)

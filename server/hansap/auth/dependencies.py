@@ -37,7 +37,7 @@ async def get_current_user(claims: Claims, transaction: RequestTransaction) -> U
 
 
 async def get_detached_user(claims: Claims, runtime: AppRuntime) -> User:
-    async with runtime.begin_transaction() as transaction:
+    async with runtime.begin_reading() as transaction:
         return await load_session_user(transaction, claims)
 
 

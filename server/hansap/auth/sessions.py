@@ -1,9 +1,10 @@
 """Creating, checking and revoking sessions."""
 
 from datetime import timedelta
-from uuid import uuid4
+from typing import TypeVar
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from hansap.auth.hashing import compute_keyed_hash
@@ -17,11 +18,13 @@ from hansap.users.models import User
 
 SESSION_LIFETIME = timedelta(days=90)
 
-SELECT_SESSION_USER = (
-    select(User)
-    .join(AuthSession)
-    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+IS_LIVE_SESSION = (AuthSession.id == bindparam("session_id")) & (
+    AuthSession.expires_at > bindparam("now")
 )
+SELECT_SESSION_USER = select(User).join(AuthSession).where(IS_LIVE_SESSION)
+SELECT_SESSION_USER_ID = select(AuthSession.user_id).where(IS_LIVE_SESSION)
+
+ValueT = TypeVar("ValueT")
 
 
 async def find_or_create_user(
@@ -63,13 +66,23 @@ def create_session(transaction: Transaction, settings: Settings, user: User) -> 
     return encode_token(settings, TokenClaims(user_id=user.id, session_id=auth_session.id))
 
 
-async def load_session_user(transaction: Transaction, claims: TokenClaims) -> User:
-    user = await transaction.session.scalar(
-        SELECT_SESSION_USER, {"session_id": claims.session_id, "now": transaction.now}
+async def query_session(
+    transaction: Transaction, claims: TokenClaims, statement: Select[ValueT]
+) -> ValueT:
+    value = await transaction.session.scalar(
+        statement, {"session_id": claims.session_id, "now": transaction.now}
     )
-    if user is None:
+    if value is None:
         raise UnauthenticatedError("the session has expired or was revoked")
-    return user
+    return value
+
+
+async def load_session_user(transaction: Transaction, claims: TokenClaims) -> User:
+    return await query_session(transaction, claims, SELECT_SESSION_USER)
+
+
+async def load_session_user_id(transaction: Transaction, claims: TokenClaims) -> UUID:
+    return await query_session(transaction, claims, SELECT_SESSION_USER_ID)
 
 
 async def revoke_sessions(transaction: Transaction, condition: ColumnElement[bool]) -> None:

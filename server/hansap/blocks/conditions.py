@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, or_
 
 from hansap.blocks.models import Block
 
@@ -21,5 +21,11 @@ def has_blocked(blocker_id: UserIdExpression, blocked_id: UserIdExpression) -> C
     )
 
 
+def list_pair_blocks(
+    first_id: UserIdExpression, second_id: UserIdExpression
+) -> list[ColumnElement[bool]]:
+    return [has_blocked(first_id, second_id), has_blocked(second_id, first_id)]
+
+
 def is_blocked_pair(first_id: UserIdExpression, second_id: UserIdExpression) -> ColumnElement[bool]:
-    return has_blocked(first_id, second_id) | has_blocked(second_id, first_id)
+    return or_(*list_pair_blocks(first_id, second_id))

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from hansap.auth.dependencies import CurrentUser
+from hansap.auth.dependencies import Claims, CurrentUser
 from hansap.operators.enums import BucketClass
 from hansap.operators.errors import YardRequiredError
 from hansap.orders.earnings import load_earnings
@@ -15,7 +15,7 @@ from hansap.orders.price_guide import load_price_guide
 from hansap.orders.schemas import Earnings, NearbyOrder, OrderItem, PriceGuide, WorkHistoryPage
 from hansap.pagination import Page
 from hansap.users.enums import Role
-from hansap.web.dependencies import RequestTransaction
+from hansap.web.dependencies import AppRuntime, RequestTransaction
 from hansap.web.error_responses import describe_errors
 
 router = APIRouter(tags=["orders"])
@@ -23,9 +23,9 @@ router = APIRouter(tags=["orders"])
 
 @router.get("/orders/nearby", responses=describe_errors(YardRequiredError))
 async def list_nearby_orders(
-    transaction: RequestTransaction, user: CurrentUser, query: Annotated[NearbyQuery, Query()]
+    runtime: AppRuntime, claims: Claims, query: Annotated[NearbyQuery, Query()]
 ) -> Page[NearbyOrder]:
-    return await search_nearby_orders(transaction, user, query)
+    return await search_nearby_orders(runtime, claims, query)
 
 
 @router.get("/me/orders")

@@ -31,6 +31,8 @@ WORK_DAY_DURATION = timedelta(hours=9)
 AUTO_COMPLETION_DELAY = timedelta(hours=24)
 
 IS_UNASSIGNED = "state IN ('open', 'bidding')"
+# The same rows as IS_UNASSIGNED, in the form of `is_open_to_operators`.
+AWAITS_OPERATOR = "closed_at IS NULL AND assigned_operator_id IS NULL"
 IS_UNDERWAY = "state IN ('assigned', 'in_progress')"
 IS_ACTIVE = "state IN ('open', 'bidding', 'assigned', 'in_progress')"
 
@@ -60,13 +62,13 @@ class Order(Base):
         define_partial_index(
             "local_sites",
             "site_point",
-            where=f"{IS_UNASSIGNED} AND type <> 'monthly'",
+            where=f"{AWAITS_OPERATOR} AND type <> 'monthly'",
             postgresql_using="gist",
         ),
         define_partial_index(
             "monthly_sites",
             "site_point",
-            where=f"{IS_UNASSIGNED} AND type = 'monthly'",
+            where=f"{AWAITS_OPERATOR} AND type = 'monthly'",
             postgresql_using="gist",
         ),
         # Each party's lists. The included columns answer profile totals from the index alone.

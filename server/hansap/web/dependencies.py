@@ -17,7 +17,8 @@ async def get_runtime(request: Request) -> Runtime:
 
 async def begin_request_transaction(request: Request) -> AsyncIterator[Transaction]:
     runtime = await get_runtime(request)
-    async with runtime.begin_transaction() as transaction:
+    begin = runtime.begin_reading if request.method == "GET" else runtime.begin_transaction
+    async with begin() as transaction:
         yield transaction
 
 

@@ -22,6 +22,8 @@ def create_http_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
             ws_max_size=MAX_SOCKET_PACKET_BYTES,
             # Compression state costs far more memory per socket than short packets save.
             ws_per_message_deflate=False,
+            # Engine.IO has its own heartbeat.
+            ws_ping_interval=None,
             timeout_keep_alive=KEEP_ALIVE_SECONDS,
             timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
         )

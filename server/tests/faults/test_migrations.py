@@ -3,10 +3,9 @@
 import os
 
 import pytest
-from alembic.script import ScriptDirectory
 from sqlalchemy import text
 
-from hansap.database import create_alembic_config, create_sync_engine, migrate_database
+from hansap.database import create_sync_engine, migrate_database
 from hansap.migrations.metadata import metadata
 from hansap_dev.seed import seed_database
 from tests.support.databases import build_settings, open_empty_database
@@ -96,8 +95,7 @@ def test_comparison_detects_a_drift(empty_url, model_schema, change):
 async def test_populated_database_keeps_its_rows_through_every_later_revision(
     empty_url, model_schema
 ):
-    first_revision = ScriptDirectory.from_config(create_alembic_config(empty_url)).get_base()
-    migrate_database(empty_url, first_revision)
+    migrate_database(empty_url, "0001")
     await seed_database(build_settings(empty_url), START_TIME)
     expected_rows = read_all_rows(empty_url)
     assert all(expected_rows[name] for name in ("orders", "bids", "messages", "ratings"))

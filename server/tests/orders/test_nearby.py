@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
+from hansap.orders.nearby_search import build_statement
 from tests.support.responses import get_error, get_ids
-from tests.support.times import MINUTE, SECOND, get_start
+from tests.support.times import DAY, MINUTE, SECOND, get_start
 
 # The operator's yard is 10 km north of the default site.
 ADDRESS_3_KM_AWAY = "경기도 광주시 오포읍 고산리 10"
@@ -29,6 +32,37 @@ async def test_distance_is_measured_from_the_yard(market, client):
     [order] = await operator.load_items("/orders/nearby")
 
     assert order["distanceKm"] == 12.3
+
+
+async def test_revoked_session_receives_no_orders(market, client, operator):
+    await market.post_order(client, "monthly")
+    await operator.sign_out()
+
+    assert get_error(await operator.get("/orders/nearby")) == (401, "unauthenticated")
+
+
+async def test_expired_session_receives_no_orders(market, client, operator):
+    await market.post_order(client, workDate=market.get_date(100))
+    market.clock.now += 90 * DAY
+
+    assert get_error(await operator.get("/orders/nearby")) == (401, "unauthenticated")
+
+
+async def test_statement_matches_the_predicates_of_both_site_indexes(market):
+    engine = market.runtime.engine
+    statement = build_statement(None, False).compile(engine)
+    parameters = dict.fromkeys(statement.params) | {
+        **dict.fromkeys(("session_id", "user_id", "last_id"), uuid4()),
+        **{"now": market.clock.now, "last_m": 0.0, "row_limit": 1, "distance_m_1": 1.0},
+    }
+
+    async with engine.begin() as connection:
+        await connection.exec_driver_sql("SET LOCAL enable_seqscan = off")
+        plan = "".join(
+            (await connection.exec_driver_sql(f"EXPLAIN {statement}", parameters)).scalars()
+        )
+
+    assert {"ix_orders_local_sites", "ix_orders_monthly_sites"} <= set(plan.split())
 
 
 @pytest.mark.parametrize("order_type", ["general", "urgent"])

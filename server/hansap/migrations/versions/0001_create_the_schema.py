@@ -346,14 +346,18 @@ def upgrade() -> None:
         "ix_orders_local_sites",
         "orders",
         ["site_point"],
-        postgresql_where=sa.text("state IN ('open', 'bidding') AND type <> 'monthly'"),
+        postgresql_where=sa.text(
+            "closed_at IS NULL AND assigned_operator_id IS NULL AND type <> 'monthly'"
+        ),
         postgresql_using="gist",
     )
     op.create_index(
         "ix_orders_monthly_sites",
         "orders",
         ["site_point"],
-        postgresql_where=sa.text("state IN ('open', 'bidding') AND type = 'monthly'"),
+        postgresql_where=sa.text(
+            "closed_at IS NULL AND assigned_operator_id IS NULL AND type = 'monthly'"
+        ),
         postgresql_using="gist",
     )
     op.create_index(
