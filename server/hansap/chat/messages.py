@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, case, func, select, update
+from sqlalchemy import bindparam, case, func, insert, select, update
 
 from hansap.chat.errors import ThreadClosedError
 from hansap.chat.models import ChatThread, Message, ThreadMember
@@ -18,13 +18,69 @@ from hansap.users.models import User
 
 MESSAGE_CURSOR = CursorCodec(TypeAdapter[int](MessageId))
 
+# SQLAlchemy adds a parameter that has the name of a column to an UPDATE, so none here has one.
+thread_id_parameter = bindparam("thread", type_=ChatThread.id.type)
+user_id_parameter = bindparam("member", type_=User.id.type)
+message_id_parameter = bindparam("message", type_=Message.id.type)
+now_parameter = bindparam("now", type_=Message.created_at.type)
+
 SELECT_MEMBERSHIP = (
     select(ChatThread, ThreadMember.counterpart_id, IS_CLOSED)
     .join(ThreadMember, ThreadMember.thread_id == ChatThread.id)
     .join(User, IS_COUNTERPART)
-    .where(ChatThread.id == bindparam("thread_id"), ThreadMember.user_id == bindparam("user_id"))
+    .where(ChatThread.id == thread_id_parameter, ThreadMember.user_id == user_id_parameter)
 )
-LOCK_MEMBERSHIP = SELECT_MEMBERSHIP.with_for_update(of=ChatThread, key_share=True)
+LOCK_MEMBERSHIP = SELECT_MEMBERSHIP.with_for_update(
+    of=ChatThread, key_share=True
+).execution_options(populate_existing=True)
+
+SELECT_RESENT_MESSAGE = select(Message).where(
+    Message.sender_id == user_id_parameter,
+    Message.thread_id == thread_id_parameter,
+    Message.client_message_id == bindparam("resend_key"),
+)
+
+update_thread = (
+    update(ChatThread)
+    .where(ChatThread.id == thread_id_parameter)
+    .values(last_message_id=message_id_parameter)
+)
+unread_increment = case((ThreadMember.user_id == user_id_parameter, 0), else_=1)
+update_members = (
+    update(ThreadMember)
+    .where(ThreadMember.thread_id == thread_id_parameter)
+    .values(
+        last_activity_at=now_parameter, unread_count=ThreadMember.unread_count + unread_increment
+    )
+)
+# One round trip for the three tables, because a round trip costs more than the writes.
+STORE_MESSAGE = (
+    insert(Message)
+    .values(
+        thread_id=thread_id_parameter,
+        id=message_id_parameter,
+        sender_id=user_id_parameter,
+        client_message_id=bindparam("resend_key"),
+        text=bindparam("message_text"),
+        created_at=now_parameter,
+    )
+    .add_cte(update_thread.cte(), update_members.cte())
+)
+
+unread_count = select(func.count()).where(
+    Message.thread_id == thread_id_parameter,
+    Message.id > message_id_parameter,
+    Message.sender_id != user_id_parameter,
+)
+MARK_READ = (
+    update(ThreadMember)
+    .where(
+        ThreadMember.thread_id == thread_id_parameter,
+        ThreadMember.user_id == user_id_parameter,
+        ThreadMember.last_read_message_id < message_id_parameter,
+    )
+    .values(last_read_message_id=message_id_parameter, unread_count=unread_count.scalar_subquery())
+)
 
 
 @dataclass(frozen=True)
@@ -39,11 +95,11 @@ class Membership:
 
 
 async def load_membership(
-    transaction: Transaction, user: User, thread_id: UUID, *, lock: bool = False
+    transaction: Transaction, user_id: UUID, thread_id: UUID, *, lock: bool = False
 ) -> Membership:
-    """Raise NotFoundError unless `user` is one of the thread's two parties."""
+    """Raise NotFoundError unless `user_id` is one of the thread's two parties."""
     result = await transaction.session.execute(
-        LOCK_MEMBERSHIP if lock else SELECT_MEMBERSHIP, {"thread_id": thread_id, "user_id": user.id}
+        LOCK_MEMBERSHIP if lock else SELECT_MEMBERSHIP, {"thread": thread_id, "member": user_id}
     )
     row = result.one_or_none()
     if row is None:
@@ -52,84 +108,55 @@ async def load_membership(
 
 
 async def send_message(
-    transaction: Transaction, sender: User, message_input: MessageInput
+    transaction: Transaction, sender_id: UUID, message_input: MessageInput
 ) -> MessageItem:
     """A resend with the same `clientMessageId` returns the stored message."""
-    membership = await load_membership(transaction, sender, message_input.thread_id, lock=True)
-    if stored_message := await find_resent_message(transaction, sender, message_input):
+    membership = await load_membership(transaction, sender_id, message_input.thread_id, lock=True)
+    thread = membership.thread
+    parameters = {
+        "thread": thread.id,
+        "member": sender_id,
+        "resend_key": message_input.client_message_id,
+    }
+    if stored_message := await transaction.session.scalar(SELECT_RESENT_MESSAGE, parameters):
         return MessageItem.model_validate(stored_message)
     membership.check_is_open()
 
-    thread = membership.thread
-    thread.last_message_id += 1
-    message = Message(
-        thread_id=thread.id,
-        id=thread.last_message_id,
-        sender_id=sender.id,
-        client_message_id=message_input.client_message_id,
-        text=message_input.text,
+    message = MessageItem(
+        **dict(message_input),
+        id=thread.last_message_id + 1,
+        sender_id=sender_id,
         created_at=transaction.now,
     )
-    transaction.session.add(message)
-    unread_increment = case((ThreadMember.user_id == sender.id, 0), else_=1)
-    await transaction.session.execute(
-        update(ThreadMember)
-        .where(ThreadMember.thread_id == thread.id)
-        .values(
-            last_activity_at=transaction.now,
-            unread_count=ThreadMember.unread_count + unread_increment,
-        )
-        .execution_options(synchronize_session=False)
+    await (await transaction.session.connection()).execute(
+        STORE_MESSAGE,
+        {**parameters, "message": message.id, "message_text": message.text, "now": transaction.now},
     )
     notify_chat_message(transaction, thread, message, membership.counterpart_id)
-
-    item = MessageItem.model_validate(message)
-    transaction.socket_events.emit_to_room("message:new", item, thread.external_id)
+    transaction.socket_events.emit_to_room("message:new", message, thread.external_id)
     transaction.socket_events.emit_to_users(
-        "thread:updated", {"threadId": thread.id}, [sender.id, membership.counterpart_id]
+        "thread:updated", {"threadId": thread.id}, [sender_id, membership.counterpart_id]
     )
-    return item
+    return message
 
 
-async def find_resent_message(
-    transaction: Transaction, sender: User, message_input: MessageInput
-) -> Message | None:
-    if message_input.client_message_id is None:
-        return None
-    return await transaction.session.scalar(
-        select(Message).where(
-            Message.sender_id == sender.id,
-            Message.thread_id == message_input.thread_id,
-            Message.client_message_id == message_input.client_message_id,
-        )
-    )
-
-
-async def mark_messages_read(transaction: Transaction, user: User, read_input: ReadInput) -> None:
+async def mark_messages_read(
+    transaction: Transaction, user_id: UUID, read_input: ReadInput
+) -> None:
     # The lock keeps a concurrent message from being left out of the new unread count.
-    thread = (await load_membership(transaction, user, read_input.thread_id, lock=True)).thread
+    thread = (await load_membership(transaction, user_id, read_input.thread_id, lock=True)).thread
     message_id = min(read_input.message_id, thread.last_message_id)
-    unread_count = select(func.count()).where(
-        Message.thread_id == thread.id, Message.id > message_id, Message.sender_id != user.id
+    await (await transaction.session.connection()).execute(
+        MARK_READ, {"thread": thread.id, "member": user_id, "message": message_id}
     )
-    await transaction.session.execute(
-        update(ThreadMember)
-        .where(
-            ThreadMember.thread_id == thread.id,
-            ThreadMember.user_id == user.id,
-            ThreadMember.last_read_message_id < message_id,
-        )
-        .values(last_read_message_id=message_id, unread_count=unread_count.scalar_subquery())
-        .execution_options(synchronize_session=False)
-    )
-    transaction.socket_events.emit_to_users("thread:updated", {"threadId": thread.id}, [user.id])
+    transaction.socket_events.emit_to_users("thread:updated", {"threadId": thread.id}, [user_id])
 
 
 async def load_messages(
     transaction: Transaction, user: User, thread_id: UUID, query: MessagesQuery
 ) -> Page[MessageItem]:
     """Each page is in ascending id order, whichever way the pages go."""
-    await load_membership(transaction, user, thread_id)
+    await load_membership(transaction, user.id, thread_id)
     cursor_id = MESSAGE_CURSOR.decode(query.cursor) if query.cursor else None
     statement = select(Message).where(Message.thread_id == thread_id).limit(query.limit + 1)
     if query.after_id is not None:

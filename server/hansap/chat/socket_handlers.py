@@ -10,7 +10,7 @@ from hansap.runtime import Runtime
 
 
 async def handle_join(request: SocketRequest, payload: ThreadReference) -> None:
-    membership = await load_membership(request.transaction, request.user, payload.thread_id)
+    membership = await load_membership(request.transaction, request.user_id, payload.thread_id)
     membership.check_is_open()
     await request.transaction.session.execute(
         update(SocketConnection)
@@ -21,7 +21,7 @@ async def handle_join(request: SocketRequest, payload: ThreadReference) -> None:
 
 
 async def handle_leave(request: SocketRequest, payload: ThreadReference) -> None:
-    membership = await load_membership(request.transaction, request.user, payload.thread_id)
+    membership = await load_membership(request.transaction, request.user_id, payload.thread_id)
     await request.transaction.session.execute(
         update(SocketConnection)
         .where(
@@ -34,11 +34,11 @@ async def handle_leave(request: SocketRequest, payload: ThreadReference) -> None
 
 
 async def handle_message(request: SocketRequest, payload: MessageInput) -> MessageItem:
-    return await send_message(request.transaction, request.user, payload)
+    return await send_message(request.transaction, request.user_id, payload)
 
 
 async def handle_read(request: SocketRequest, payload: ReadInput) -> None:
-    await mark_messages_read(request.transaction, request.user, payload)
+    await mark_messages_read(request.transaction, request.user_id, payload)
 
 
 def register_chat_handlers(runtime: Runtime) -> None:

@@ -3,7 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from hansap.chat.models import ChatThread, Message
+from hansap.chat.models import ChatThread
+from hansap.chat.schemas import MessageItem
 from hansap.notifications.kinds import NotificationKind
 from hansap.notifications.models import OutboxEvent
 from hansap.orders.models import Order
@@ -49,7 +50,7 @@ def alert_nearby_operators(transaction: Transaction, kind: NotificationKind, ord
 
 
 def notify_chat_message(
-    transaction: Transaction, thread: ChatThread, message: Message, recipient_id: UUID
+    transaction: Transaction, thread: ChatThread, message: MessageItem, recipient_id: UUID
 ) -> None:
     transaction.session.add(
         OutboxEvent(

@@ -1,9 +1,11 @@
 """Re-encoding of an uploaded licence photo. CPU-bound: call it in a thread."""
 
 import io
+import math
 import warnings
 
 from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 
 from hansap.limits import MAX_LICENCE_BYTES
 from hansap.operators.errors import ImageInvalidError, ImageTooLargeError
@@ -12,7 +14,7 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_STORED_SIDE = 2_000
 # A progressive JPEG takes memory for its declared size, whatever scale it is decoded at.
 MAX_DECLARED_PIXELS = 80_000_000
-# JPEG decodes at a reduced scale, so even a 50-megapixel camera photo stays under this limit.
+# For any image but a JPEG whose sides are both large enough to be decoded at half scale.
 MAX_DECODED_PIXELS = 25_000_000
 
 
@@ -34,11 +36,16 @@ def reencode_licence_image(upload: bytes) -> bytes:
 
 def decode_upright_image(upload: bytes) -> Image.Image:
     with Image.open(io.BytesIO(upload), formats=ACCEPTED_FORMATS) as image:
-        check_pixel_count(image, MAX_DECLARED_PIXELS)
-        image.draft("RGB", (MAX_STORED_SIDE, MAX_STORED_SIDE))
-        check_pixel_count(image, MAX_DECODED_PIXELS)
+        is_large_jpeg = isinstance(image, JpegImageFile) and min(image.size) >= 2 * MAX_STORED_SIDE
+        check_pixel_count(image, MAX_DECLARED_PIXELS if is_large_jpeg else MAX_DECODED_PIXELS)
+        # A JPEG is decoded at the smallest scale that covers the stored size.
+        scale = MAX_STORED_SIDE / max(image.size)
+        image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
         image.thumbnail((MAX_STORED_SIDE, MAX_STORED_SIDE))
-        return ImageOps.exif_transpose(image).convert("RGB")
+        ImageOps.exif_transpose(image, in_place=True)
+        is_rgb_jpeg = isinstance(image, JpegImageFile) and image.mode == "RGB"
+        # `convert` copies the pixels even when the mode is already right.
+        return image if is_rgb_jpeg else image.convert("RGB")
 
 
 def check_pixel_count(image: Image.Image, max_pixel_count: int) -> None:

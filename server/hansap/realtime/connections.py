@@ -6,7 +6,7 @@ import socketio
 import structlog
 from sqlalchemy import delete, update
 
-from hansap.auth.sessions import load_session_user
+from hansap.auth.sessions import load_session_user_id
 from hansap.auth.tokens import decode_token
 from hansap.error_conversion import convert_to_api_error
 from hansap.rate_limits import MINUTE, enforce_rate_limit
@@ -31,7 +31,7 @@ async def open_connection(runtime: Runtime, socket_id: str, token: str) -> None:
     claims = decode_token(runtime.settings, token)
     await enforce_socket_rate_limit(runtime, claims.user_id)
     async with runtime.begin_transaction() as transaction:
-        await load_session_user(transaction, claims)
+        await load_session_user_id(transaction, claims)
         # An earlier socket of this session may have died with its process while in a thread.
         await transaction.session.execute(
             update(SocketConnection)

@@ -3,17 +3,16 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from pydantic import ValidationError
 from structlog.contextvars import bound_contextvars
 
-from hansap.auth.sessions import load_session_user
+from hansap.auth.sessions import load_session_user_id
 from hansap.error_conversion import convert_to_api_error, convert_validation_error
 from hansap.realtime.connections import enforce_socket_rate_limit
 from hansap.runtime import Runtime, Transaction
 from hansap.schemas import ApiModel
-from hansap.users.models import User
 
 PayloadT = TypeVar("PayloadT", bound=ApiModel)
 
@@ -23,7 +22,7 @@ class SocketRequest:
     runtime: Runtime
     transaction: Transaction
     socket_id: str
-    user: User
+    user_id: UUID
 
 
 def parse_payload(payload_class: type[PayloadT], payload: object) -> PayloadT:
@@ -53,8 +52,8 @@ def register_event_handler(
             claims = (await runtime.socket_server.get_session(socket_id))["claims"]
             await enforce_socket_rate_limit(runtime, claims.user_id)
             async with runtime.begin_transaction() as transaction:
-                user = await load_session_user(transaction, claims)
-                request = SocketRequest(runtime, transaction, socket_id, user)
+                user_id = await load_session_user_id(transaction, claims)
+                request = SocketRequest(runtime, transaction, socket_id, user_id)
                 result = await handle(request, parse_payload(payload_class, payload))
         except Exception as error:
             response = convert_to_api_error(error).response

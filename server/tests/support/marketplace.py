@@ -157,9 +157,8 @@ class Marketplace:
     async def send_message(self, sender, job, message_text="안녕하세요"):
         """Send through the service that the socket handler calls."""
         async with self.runtime.begin_transaction() as transaction:
-            user = await transaction.session.get_one(User, UUID(sender.id))
             message_input = MessageInput(thread_id=job["threadId"], text=message_text)
-            return await send_message(transaction, user, message_input)
+            return await send_message(transaction, UUID(sender.id), message_input)
 
     async def advance_to(self, instant):
         """Move the clock with the worker running. Assigning `clock.now` leaves the worker late."""

@@ -95,7 +95,7 @@ async def seed_conversation(seeder: Seeder, order_id: UUID) -> None:
                 select(ChatThread.id).where(ChatThread.order_id == order_id)
             )
             sender = await seeder.load_user(transaction, person)
-            await send_message(transaction, sender, MessageInput(thread_id=thread_id, text=text))
+            await send_message(transaction, sender.id, MessageInput(thread_id=thread_id, text=text))
 
 
 async def seed_monthly_order(seeder: Seeder, today: date) -> None:
