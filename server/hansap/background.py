@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partial
 
@@ -40,15 +41,22 @@ JOB_INTERVAL_SECONDS: dict[Job, int] = {
     delete_expired_rows: 600,
 }
 
-# Direct and broadcast pushes have loops of their own, so a large broadcast delays no dispatch.
-OUTBOX_LOOP_COUNTS: dict[OutboxStep, int] = {
-    expand_direct_events: 1,
-    expand_broadcast_event: 1,
-    partial(deliver_pushes, is_broadcast=False): 2,
-    partial(deliver_pushes, is_broadcast=True): 3,
-}
 POLL_INTERVAL_SECONDS = 0.1
 FAILURE_DELAY_SECONDS = 1
+
+
+@dataclass(frozen=True)
+class Lane:
+    expand: OutboxStep
+    deliver: OutboxStep
+    delivery_loop_count: int
+
+
+# Direct and broadcast pushes have loops of their own, so a large broadcast delays no dispatch.
+LANES = (
+    Lane(expand_direct_events, partial(deliver_pushes, is_broadcast=False), 2),
+    Lane(expand_broadcast_event, partial(deliver_pushes, is_broadcast=True), 3),
+)
 
 
 async def run_due_jobs(runtime: Runtime) -> None:
@@ -59,20 +67,44 @@ async def run_due_jobs(runtime: Runtime) -> None:
 
 async def drain_outbox(runtime: Runtime) -> None:
     """Expand every event and send every due push that no other loop has claimed."""
-    for step in OUTBOX_LOOP_COUNTS:
-        while await step(runtime):
-            pass
+    for lane in LANES:
+        for step in (lane.expand, lane.deliver):
+            while await step(runtime):
+                pass
 
 
-async def run_outbox_loop(runtime: Runtime, step: OutboxStep, stop_event: asyncio.Event) -> None:
+async def run_outbox_loop(
+    runtime: Runtime, step: OutboxStep, stop_event: asyncio.Event, wake_event: asyncio.Event
+) -> None:
     while not stop_event.is_set():
         try:
-            delay_seconds = 0 if await step(runtime) else POLL_INTERVAL_SECONDS
+            if await step(runtime):
+                continue
+            delay_seconds = POLL_INTERVAL_SECONDS
         except Exception:
             logger.exception("outbox_step_failed")
             delay_seconds = FAILURE_DELAY_SECONDS
         with suppress(TimeoutError):
-            await asyncio.wait_for(stop_event.wait(), delay_seconds)
+            await asyncio.wait_for(wake_event.wait(), delay_seconds)
+
+
+async def run_lane(runtime: Runtime, lane: Lane, stop_event: asyncio.Event) -> None:
+    expansion_event = asyncio.Event()
+
+    async def expand_and_wake(runtime: Runtime) -> bool:
+        """Spare new deliveries the rest of the idle loops' poll interval."""
+        if has_expanded := await lane.expand(runtime):
+            expansion_event.set()
+            expansion_event.clear()
+        return has_expanded
+
+    await asyncio.gather(
+        run_outbox_loop(runtime, expand_and_wake, stop_event, stop_event),
+        *(
+            run_outbox_loop(runtime, lane.deliver, stop_event, expansion_event)
+            for _ in range(lane.delivery_loop_count)
+        ),
+    )
 
 
 async def run_job(runtime: Runtime, job: Job, running_tasks: set[asyncio.Task[None]]) -> None:
@@ -109,14 +141,10 @@ async def run_background_work(runtime: Runtime) -> AsyncIterator[None]:
     job_tasks: set[asyncio.Task[None]] = set()
     scheduler = create_scheduler(runtime, job_tasks)
     scheduler.start()
-    loops = [
-        asyncio.create_task(run_outbox_loop(runtime, step, stop_event))
-        for step, loop_count in OUTBOX_LOOP_COUNTS.items()
-        for _ in range(loop_count)
-    ]
+    lane_tasks = [asyncio.create_task(run_lane(runtime, lane, stop_event)) for lane in LANES]
     try:
         yield
     finally:
         scheduler.shutdown(wait=False)
         stop_event.set()
-        await asyncio.gather(*loops, *job_tasks)
+        await asyncio.gather(*lane_tasks, *job_tasks)

@@ -117,7 +117,7 @@ async def insert_broadcast_deliveries(transaction: Transaction, event: OutboxEve
         )
         .join(Order, is_within_dispatch_radius(OperatorProfile.yard_point, Order.site_point))
         .where(Order.id == order.id, is_eligible_operator(OperatorProfile.user_id))
-        .subquery()
+        .cte()
     )
     deliveries = (
         select(
@@ -133,7 +133,9 @@ async def insert_broadcast_deliveries(transaction: Transaction, event: OutboxEve
         .join(DeviceToken, DeviceToken.user_id == User.id)
         .where(accepts_new_order_push(order.bucket_class, transaction.now))
     )
-    await session.execute(insert(PushDelivery).from_select(DELIVERY_COLUMNS, deliveries))
+    insert_deliveries = insert(PushDelivery).from_select(DELIVERY_COLUMNS, deliveries)
     # Updated last, at the commit, so that the order's row lock never delays an accept.
-    order.operators_in_range = await session.scalar(select(func.count()).select_from(operators))
+    order.operators_in_range = await session.scalar(
+        select(func.count()).select_from(operators).add_cte(insert_deliveries.cte())
+    )
     announce_order_update(transaction, order)

@@ -4,7 +4,7 @@ from collections.abc import Awaitable, Callable
 from datetime import datetime
 
 import structlog
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.orm import aliased
 
 from hansap.orders.closing import close_as_completed, close_as_expired
@@ -17,6 +17,8 @@ from hansap.runtime import Runtime, Transaction
 from hansap.strikes.models import NoShowReport, is_report_due
 
 logger = structlog.get_logger()
+
+START_BATCH_SIZE = 200
 
 
 async def process_due_orders(
@@ -42,12 +44,10 @@ async def process_due_orders(
 
 
 def is_expiry_due(now: datetime) -> ColumnElement[bool]:
-    has_ended_without_bids = (Order.bidding_ends_at <= now) & (ACTIVE_BID_COUNT == 0)
+    # A null comparison would not stop PostgreSQL from counting the bids of every General order.
+    has_bidding_ended = Order.bidding_ends_at.is_not(None) & (Order.bidding_ends_at <= now)
+    has_ended_without_bids = has_bidding_ended & (ACTIVE_BID_COUNT == 0)
     return has_state(*UNASSIGNED_STATES) & ((Order.starts_at <= now) | has_ended_without_bids)
-
-
-def is_start_due(now: datetime) -> ColumnElement[bool]:
-    return has_state(OrderState.ASSIGNED) & (Order.starts_at <= now)
 
 
 def is_completion_due(now: datetime) -> ColumnElement[bool]:
@@ -70,9 +70,26 @@ def is_reminder_due(now: datetime) -> ColumnElement[bool]:
     return has_state(*ACTIVE_STATES) & (Order.reminder_due_at <= now)
 
 
-async def start_order(transaction: Transaction, order: Order) -> None:
-    order.state = OrderState.IN_PROGRESS
-    announce_order_update(transaction, order)
+async def start_order_batch(transaction: Transaction) -> int:
+    """Return how many started. The next run starts an order that a request has locked."""
+    due = (
+        select(Order.id)
+        .where(has_state(OrderState.ASSIGNED), Order.starts_at <= transaction.now)
+        .limit(START_BATCH_SIZE)
+        .with_for_update(key_share=True, skip_locked=True)
+        .cte()
+    )
+    result = await transaction.session.scalars(
+        update(Order)
+        .where(Order.id == due.c.id)
+        .values(state=OrderState.IN_PROGRESS)
+        .returning(Order)
+        .execution_options(synchronize_session=False)
+    )
+    orders = result.all()
+    for order in orders:
+        announce_order_update(transaction, order)
+    return len(orders)
 
 
 async def expire_due_orders(runtime: Runtime) -> None:
@@ -80,7 +97,11 @@ async def expire_due_orders(runtime: Runtime) -> None:
 
 
 async def start_due_orders(runtime: Runtime) -> None:
-    await process_due_orders(runtime, is_start_due, start_order)
+    """Start orders in batches, because most of a day's jobs start in the same minute."""
+    started_count = START_BATCH_SIZE
+    while started_count == START_BATCH_SIZE:
+        async with runtime.begin_transaction() as transaction:
+            started_count = await start_order_batch(transaction)
 
 
 async def complete_due_orders(runtime: Runtime) -> None:
