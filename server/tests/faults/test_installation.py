@@ -2,33 +2,17 @@
 
 import os
 import subprocess
-import sys
-import tomllib
 import zipfile
-from importlib import metadata
 
 import pytest
 
 from hansap_dev.cluster import open_cluster
+from hansap_dev.cluster.installation import ISOLATED_PYTHON, link_main_dependencies
 from scripts.export_api import SERVER_DIRECTORY
 from tests.support.clusters import PROCESS_POOL_SIZE, list_pushes, open_cluster_marketplace
 from tests.support.databases import build_settings, open_empty_database
 
 pytestmark = pytest.mark.xdist_group("installation")
-
-# -S leaves out the virtual environment, so only PYTHONPATH supplies packages.
-ISOLATED_PYTHON = (sys.executable, "-S")
-
-
-def link_main_dependencies(site_directory):
-    """Provide the packages that `poetry install --only main` installs, without a download."""
-    lock = tomllib.loads((SERVER_DIRECTORY / "poetry.lock").read_text(encoding="utf-8"))
-    names = [package["name"] for package in lock["package"] if "main" in package["groups"]]
-    for name in names:
-        # A package for another platform is locked but not installed.
-        for distribution in metadata.distributions(name=name):
-            for entry in {file.parts[0] for file in distribution.files} - {"..", "__pycache__"}:
-                (site_directory / entry).symlink_to(distribution.locate_file(entry))
 
 
 @pytest.fixture(scope="module")
@@ -42,7 +26,7 @@ def site_directory(tmp_path_factory):
     [wheel_path] = wheel_directory.iterdir()
     with zipfile.ZipFile(wheel_path) as wheel:
         wheel.extractall(site_directory)
-    link_main_dependencies(site_directory)
+    link_main_dependencies(SERVER_DIRECTORY, site_directory)
     return site_directory
 
 

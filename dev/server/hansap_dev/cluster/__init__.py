@@ -11,6 +11,9 @@ from hansap.settings import ProductionSettings, Settings
 from hansap_dev.cluster.mock_services import MockServices, serve_mock_services
 from hansap_dev.cluster.processes import LOOPBACK_HOST, Process, reserve_port
 
+API_COMMAND = (sys.executable, "-m", "hansap.main")
+WORKER_COMMAND = (sys.executable, "-m", "hansap.worker")
+
 
 class Cluster:
     """API and worker processes that share one database, a private Redis and the mock services."""
@@ -27,7 +30,7 @@ class Cluster:
         self.redis_url = f"redis://{LOOPBACK_HOST}:{port}"
 
     def build_environment(self, **overrides: object) -> dict[str, str]:
-        """`overrides` are settings by field name. No other setting is inherited."""
+        """`overrides` are variables, named in lower case. No setting is inherited."""
         values = {
             **self.settings.model_dump(include=set(Settings.model_fields), exclude_none=True),
             "session_secret": self.settings.session_secret.get_secret_value(),
@@ -49,18 +52,14 @@ class Cluster:
         }
         return inherited | self.services.build_environment() | own
 
-    def add_api(
-        self, command: Sequence[str] = (sys.executable, "-m", "hansap.main"), **overrides: object
-    ) -> Process:
+    def add_api(self, command: Sequence[str] = API_COMMAND, **overrides: object) -> Process:
         port = reserve_port()
         environment = self.build_environment(port=port, **overrides)
         log_path = self.log_directory / f"api-{len(self.processes)}.log"
         self.processes.append(Process(command, log_path, environment, port=port))
         return self.processes[-1]
 
-    def add_worker(
-        self, command: Sequence[str] = (sys.executable, "-m", "hansap.worker"), **overrides: object
-    ) -> Process:
+    def add_worker(self, command: Sequence[str] = WORKER_COMMAND, **overrides: object) -> Process:
         environment = self.build_environment(**overrides)
         log_path = self.log_directory / f"worker-{len(self.processes)}.log"
         self.processes.append(Process(command, log_path, environment, ready_text="worker_started"))
