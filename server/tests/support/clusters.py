@@ -58,7 +58,9 @@ class ClusterMarketplace(Marketplace):
         )
 
     async def end_push_delays(self):
-        """Make every lease and retry delay end now."""
+        """Make every lease, retry delay and in-room delay end now."""
+        # A chat event that the worker expanded after the update would keep its in-room delay.
+        await self.wait_for_no_rows("SELECT FROM outbox_events WHERE expanded_at IS NULL")
         await self.execute_sql(
             "UPDATE push_deliveries SET available_at = now()"
             " WHERE id IN (SELECT id FROM push_deliveries FOR UPDATE SKIP LOCKED)"
