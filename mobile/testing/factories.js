@@ -139,6 +139,8 @@ export function createOrder(overrides) {
     ownBid: null,
     ownBidAmountKrw: null,
     isLinkedHandover: false,
+    isHandedOver: false,
+    noShowStatus: null,
     warnings: [],
     accessNote: null,
     cancelledBy: null,
@@ -216,6 +218,7 @@ export function createBid(overrides) {
     createdAt: CREATED_AT,
     operator: createProfile(),
     distanceKm: 8.4,
+    hasOverlappingJob: false,
     ...overrides,
   }
 }

@@ -97,6 +97,11 @@ class InvalidInputError(ApiError):
     code = "invalid_input"
 
 
+def check_field(is_valid: bool, field_name: str, rule: str, requirement: str) -> None:
+    if not is_valid:
+        raise InvalidInputError(f"{field_name} {requirement}", fields={field_name: rule})
+
+
 class RateLimitedError(ApiError):
     status_code = 429
     code = "rate_limited"

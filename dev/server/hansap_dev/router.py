@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from pydantic import Field
 
 from hansap.auth.codes import normalize_destination
-from hansap.auth.schemas import Channel, SignInResult
+from hansap.auth.schemas import SignInChannel, SignInResult
 from hansap.auth.sessions import create_session, find_or_create_user
 from hansap.background import drain_outbox, run_due_jobs
 from hansap.limits import MAX_DISPLAY_NAME_LENGTH
@@ -58,7 +58,9 @@ def create_development_router(fakes: Fakes, clock: OffsetClock) -> APIRouter:
         runtime: AppRuntime, transaction: RequestTransaction, body: SessionRequest
     ) -> SignInResult:
         email = body.email.lower()
-        user = await find_or_create_user(transaction, runtime.settings, f"{Channel.EMAIL}:{email}")
+        user = await find_or_create_user(
+            transaction, runtime.settings, f"{SignInChannel.EMAIL}:{email}"
+        )
         user.display_name = user.display_name or email.partition("@")[0][:MAX_DISPLAY_NAME_LENGTH]
         token = create_session(transaction, runtime.settings, user)
         return SignInResult(token=token, user=build_account(user, transaction.now))
@@ -67,7 +69,9 @@ def create_development_router(fakes: Fakes, clock: OffsetClock) -> APIRouter:
     async def list_sent_messages(destination: str) -> Page[SentMessage]:
         is_email = "@" in destination
         sender = fakes.email_sender if is_email else fakes.sms_sender
-        normalized = normalize_destination(Channel.EMAIL if is_email else Channel.SMS, destination)
+        normalized = normalize_destination(
+            SignInChannel.EMAIL if is_email else SignInChannel.SMS, destination
+        )
         items = [message for message in sender.messages if message.destination == normalized]
         return Page(items=items, next_cursor=None)
 

@@ -12,7 +12,7 @@ from hansap.adapters.protocols import Adapters, ServiceUnavailableError
 from hansap.auth.errors import CodeDeliveryFailedError, CodeExpiredError, CodeIncorrectError
 from hansap.auth.hashing import compute_keyed_hash
 from hansap.auth.models import SignInChallenge
-from hansap.auth.schemas import Channel, CodeRequest
+from hansap.auth.schemas import CodeRequest, SignInChannel
 from hansap.errors import InvalidInputError
 from hansap.limits import SIGN_IN_CODE_LENGTH
 from hansap.rate_limits import HOUR, enforce_rate_limit
@@ -32,13 +32,15 @@ TEXTS = {
 }
 
 
-def list_channels(adapters: Adapters) -> list[Channel]:
-    return [Channel.SMS, Channel.EMAIL] if adapters.sms_sender else [Channel.EMAIL]
+def list_channels(adapters: Adapters) -> list[SignInChannel]:
+    return (
+        [SignInChannel.SMS, SignInChannel.EMAIL] if adapters.sms_sender else [SignInChannel.EMAIL]
+    )
 
 
-def normalize_destination(channel: Channel, destination: str) -> str:
+def normalize_destination(channel: SignInChannel, destination: str) -> str:
     try:
-        if channel is Channel.SMS:
+        if channel is SignInChannel.SMS:
             return normalize_mobile_number(destination)
         return validate_email(destination, check_deliverability=False).normalized.lower()
     except ValueError:
@@ -87,7 +89,7 @@ async def deliver_code(
 ) -> None:
     text = TEXTS[request.locale].format(code=code)
     try:
-        if request.channel is Channel.SMS and adapters.sms_sender:
+        if request.channel is SignInChannel.SMS and adapters.sms_sender:
             await adapters.sms_sender.send(destination, text)
         else:
             await adapters.email_sender.send(destination, SUBJECTS[request.locale], text)

@@ -18,17 +18,17 @@ def normalize_code(value: object) -> object:
     return "".join(unicodedata.normalize("NFKC", value).split())
 
 
-class Channel(StrEnum):
+class SignInChannel(StrEnum):
     EMAIL = "email"
     SMS = "sms"
 
 
 class SignInMethods(ApiModel):
-    channels: list[Channel]
+    channels: list[SignInChannel]
 
 
 class CodeRequest(ApiModel):
-    channel: Channel
+    channel: SignInChannel
     destination: Annotated[str, Field(max_length=254), Normalized]
     locale: Locale = Locale.KOREAN
 

@@ -6,6 +6,7 @@ from hansap.bids.closing import mark_active_bids_lost
 from hansap.bids.errors import BidChangedError
 from hansap.bids.models import Bid, BidState
 from hansap.bids.schemas import BidInput, ChoiceInput
+from hansap.errors import check_field
 from hansap.limits import (
     MAX_DAILY_PRICE_KRW,
     MAX_MONTHLY_PRICE_KRW,
@@ -18,7 +19,6 @@ from hansap.orders.assignment import claim_order, finish_assignment
 from hansap.orders.enums import OrderType
 from hansap.orders.permissions import check_can_bid, check_can_choose, check_can_withdraw_bid
 from hansap.orders.updates import announce_order_update
-from hansap.orders.validation import check_field
 from hansap.orders.view import load_order_view, lock_order, lock_order_view
 from hansap.runtime import Transaction
 from hansap.subscriptions.usage import consume_monthly_action

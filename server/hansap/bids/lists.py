@@ -11,6 +11,7 @@ from hansap.bids.schemas import BidItem, BidPage, BidsQuery, OwnBid
 from hansap.distance import measure_distance_m, round_to_km
 from hansap.operators.models import OperatorProfile
 from hansap.orders.models import Order
+from hansap.orders.overlaps import has_overlapping_job
 from hansap.orders.presentation import get_summary_fields
 from hansap.orders.schemas import BidWithOrder
 from hansap.orders.view import read_order_view
@@ -23,6 +24,7 @@ from hansap.users.enums import Role
 from hansap.users.models import User
 
 DISTANCE_M = measure_distance_m(OperatorProfile.yard_point, Order.site_point)
+HAS_OVERLAPPING_JOB = has_overlapping_job(Bid.operator_id)
 
 
 def build_sort_value(transaction: Transaction, query: BidsQuery) -> ColumnElement[Any]:
@@ -52,7 +54,7 @@ async def load_order_bids(
 
     sort_value = build_sort_value(transaction, query)
     statement = (
-        select(Bid, User, DISTANCE_M, sort_value.label("sort_value"))
+        select(Bid, User, DISTANCE_M, HAS_OVERLAPPING_JOB, sort_value.label("sort_value"))
         .join(Order, Order.id == Bid.order_id)
         .join(User, User.id == Bid.operator_id)
         .join(User.operator_profile)
@@ -73,9 +75,13 @@ async def load_order_bids(
     items = [
         BidItem.model_validate(
             get_bid_fields(bid)
-            | {"operator": profiles[operator.id], "distance_km": round_to_km(distance_m)}
+            | {
+                "operator": profiles[operator.id],
+                "distance_km": round_to_km(distance_m),
+                "has_overlapping_job": has_overlap,
+            }
         )
-        for bid, operator, distance_m, _ in rows
+        for bid, operator, distance_m, has_overlap, _ in rows
     ]
     lowest_amount_krw = await transaction.session.scalar(
         select(func.min(Bid.amount_krw)).join(Order).where(is_listed)

@@ -20,6 +20,7 @@ class Bid(Base):
         UniqueConstraint("order_id", "operator_id"),
         Index("ix_bids_one_won", "order_id", unique=True, postgresql_where=text("state = 'won'")),
         Index(None, "operator_id", "created_at", "id"),
+        Index("ix_bids_active", "operator_id", postgresql_where=text("state = 'active'")),
     )
 
     id: Mapped[UuidKey]

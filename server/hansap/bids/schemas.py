@@ -42,6 +42,8 @@ class OwnBid(ApiModel):
 class BidItem(OwnBid):
     operator: PublicProfile
     distance_km: float
+    has_overlapping_job: bool
+    """The operator already has another job during this order's working hours."""
 
 
 class BidPage(Page[BidItem]):

@@ -10,6 +10,7 @@ class NotificationKind(StrEnum):
     ORDER_CANCELLED = "order_cancelled"
     ORDER_COMPLETED = "order_completed"
     BID_RECEIVED = "bid_received"
+    BIDDING_ENDED = "bidding_ended"
     BID_WON = "bid_won"
     BID_LOST = "bid_lost"
     WORK_REMINDER = "work_reminder"
@@ -30,7 +31,7 @@ class NotificationKind(StrEnum):
     CHAT_MESSAGE = "chat_message"
 
 
-class Channel(StrEnum):
+class PushChannel(StrEnum):
     """An Android notification channel. Each has its own toggle in the account's settings."""
 
     NEW_ORDERS = "new_orders"
@@ -55,11 +56,11 @@ BLOCKABLE_KINDS = (
 )
 
 
-def get_channel(kind: NotificationKind) -> Channel:
+def get_channel(kind: NotificationKind) -> PushChannel:
     if kind in BROADCAST_KINDS:
-        return Channel.NEW_ORDERS
+        return PushChannel.NEW_ORDERS
     if kind is NotificationKind.BID_RECEIVED:
-        return Channel.BIDS
+        return PushChannel.BIDS
     if kind is NotificationKind.CHAT_MESSAGE:
-        return Channel.CHAT
-    return Channel.ORDER_UPDATES
+        return PushChannel.CHAT
+    return PushChannel.ORDER_UPDATES

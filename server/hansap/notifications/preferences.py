@@ -2,24 +2,25 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, case, or_
+from sqlalchemy import ColumnElement, case, exists, or_
 
 from hansap.korean_time import to_korean_time
-from hansap.notifications.kinds import Channel, NotificationKind, get_channel
+from hansap.notifications.kinds import NotificationKind, PushChannel, get_channel
 from hansap.notifications.models import OutboxEvent
 from hansap.operators.enums import BucketClass
 from hansap.operators.equipment import owns_bucket_class
+from hansap.operators.models import Equipment
 from hansap.users.models import User
 
 TOGGLES = {
-    Channel.NEW_ORDERS: User.notify_new_orders,
-    Channel.BIDS: User.notify_bids,
-    Channel.ORDER_UPDATES: User.notify_order_updates,
-    Channel.CHAT: User.notify_chat,
+    PushChannel.NEW_ORDERS: User.notify_new_orders,
+    PushChannel.BIDS: User.notify_bids,
+    PushChannel.ORDER_UPDATES: User.notify_order_updates,
+    PushChannel.CHAT: User.notify_chat,
 }
 
 
-def list_kinds(channel: Channel) -> list[NotificationKind]:
+def list_kinds(channel: PushChannel) -> list[NotificationKind]:
     return [kind for kind in NotificationKind if get_channel(kind) is channel]
 
 
@@ -40,5 +41,9 @@ def is_in_quiet_hours(now: datetime) -> ColumnElement[bool]:
 
 
 def accepts_new_order_push(bucket_class: BucketClass, now: datetime) -> ColumnElement[bool]:
-    is_class_accepted = ~User.notify_own_classes_only | owns_bucket_class(User.id, bucket_class)
-    return TOGGLES[Channel.NEW_ORDERS] & is_class_accepted & ~is_in_quiet_hours(now)
+    """The class filter needs a registered machine; without one it would silence every order."""
+    filters_classes = User.notify_own_classes_only & exists().where(
+        Equipment.operator_id == User.id
+    )
+    is_class_accepted = ~filters_classes | owns_bucket_class(User.id, bucket_class)
+    return TOGGLES[PushChannel.NEW_ORDERS] & is_class_accepted & ~is_in_quiet_hours(now)

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists, select
 
-from hansap.errors import InvalidInputError, NotFoundError
+from hansap.errors import NotFoundError, check_field
 from hansap.korean_time import to_korean_date
 from hansap.limits import MAX_EQUIPMENT_COUNT
 from hansap.operators.enums import Attachment, BucketClass
@@ -61,8 +61,7 @@ def apply_equipment_input(
     transaction: Transaction, equipment: Equipment, equipment_input: EquipmentInput
 ) -> None:
     max_year = to_korean_date(transaction.now).year + 1
-    if equipment_input.year > max_year:
-        raise InvalidInputError(f"year must be at most {max_year}", fields={"year": "too_late"})
+    check_field(equipment_input.year <= max_year, "year", "too_late", f"must be at most {max_year}")
     equipment.bucket_class = equipment_input.bucket_class
     equipment.model = equipment_input.model
     equipment.year = equipment_input.year

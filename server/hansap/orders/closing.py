@@ -45,7 +45,9 @@ async def close_as_cancelled(
         await abandon_order(transaction, handover, OrderState.CANCELLED)
 
 
-async def close_as_completed(transaction: Transaction, order: Order) -> None:
+async def close_as_completed(
+    transaction: Transaction, order: Order, *, is_confirmed_by_poster: bool = False
+) -> None:
     handover = await lock_handover(transaction, order)
     if handover and handover.state in UNASSIGNED_STATES:
         await abandon_order(transaction, handover, OrderState.EXPIRED)
@@ -60,7 +62,8 @@ async def close_as_completed(transaction: Transaction, order: Order) -> None:
     order.total_krw = compute_total_krw(order, order.job_days)
     await withdraw_no_show_report(transaction, order)
     await tally_completed_order(transaction, order)
-    notify_users(transaction, NotificationKind.ORDER_COMPLETED, order.party_ids, order=order)
+    recipient_ids = [order.operator_id] if is_confirmed_by_poster else order.party_ids
+    notify_users(transaction, NotificationKind.ORDER_COMPLETED, recipient_ids, order=order)
     announce_order_update(transaction, order)
 
 
@@ -91,14 +94,19 @@ async def announce_ended_handover(transaction: Transaction, order: Order) -> Non
     original = await transaction.session.get_one(Order, order.original_order_id)
     notify_users(transaction, NotificationKind.HANDOVER_ENDED, [order.poster_id], order=original)
     if order.assigned_operator_id:
-        notify_users(
-            transaction,
-            NotificationKind.COLLEAGUE_WITHDRAWN,
-            [original.poster_id],
-            order=original,
-            actor_id=order.poster_id,
-        )
-        announce_order_update(transaction, original)
+        await announce_withdrawn_colleague(transaction, order)
+
+
+async def announce_withdrawn_colleague(transaction: Transaction, handover: Order) -> None:
+    original = await transaction.session.get_one(Order, handover.original_order_id)
+    notify_users(
+        transaction,
+        NotificationKind.COLLEAGUE_WITHDRAWN,
+        [original.poster_id],
+        order=original,
+        actor_id=handover.poster_id,
+    )
+    announce_order_update(transaction, original)
 
 
 async def withdraw_no_show_report(transaction: Transaction, order: Order) -> None:

@@ -1,9 +1,8 @@
-"""Confirming completion, and the operator's note that a job was paid."""
-
 from uuid import UUID
 
-from hansap.orders.closing import close_as_completed
-from hansap.orders.permissions import check_can_complete, check_can_mark_paid
+from hansap.korean_time import to_korean_date
+from hansap.orders.closing import announce_withdrawn_colleague, close_as_completed
+from hansap.orders.permissions import check_can_complete
 from hansap.orders.view import lock_order_view
 from hansap.runtime import Transaction
 from hansap.users.models import User
@@ -12,12 +11,7 @@ from hansap.users.models import User
 async def confirm_completion(transaction: Transaction, order_id: UUID, poster: User) -> None:
     view = await lock_order_view(transaction, order_id, poster)
     check_can_complete(view)
-    await close_as_completed(transaction, view.order)
-
-
-async def set_paid(
-    transaction: Transaction, order_id: UUID, operator: User, *, is_paid: bool
-) -> None:
-    view = await lock_order_view(transaction, order_id, operator)
-    check_can_mark_paid(view)
-    view.order.paid_at = (view.order.paid_at or transaction.now) if is_paid else None
+    order = view.order
+    await close_as_completed(transaction, order, is_confirmed_by_poster=True)
+    if order.original_order_id and to_korean_date(transaction.now) < order.last_work_date:
+        await announce_withdrawn_colleague(transaction, order)

@@ -1,4 +1,6 @@
-"""An operator's earnings from completed jobs, by month."""
+"""An operator's earnings from completed jobs, and their note that a job was paid."""
+
+from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import func, select
@@ -6,7 +8,9 @@ from sqlalchemy import func, select
 from hansap.korean_time import to_korean_date
 from hansap.orders.enums import OrderState
 from hansap.orders.models import Order, has_state
+from hansap.orders.permissions import check_can_mark_paid
 from hansap.orders.schemas import Earnings, MonthlyEarnings
+from hansap.orders.view import lock_order_view
 from hansap.runtime import Transaction
 from hansap.users.models import User
 
@@ -40,3 +44,11 @@ async def load_earnings(transaction: Transaction, operator: User) -> Earnings:
         unpaid_job_count=sum(row.unpaid_job_count for row in rows),
         unpaid_krw=sum(row.unpaid_krw for row in rows),
     )
+
+
+async def set_paid(
+    transaction: Transaction, order_id: UUID, operator: User, *, is_paid: bool
+) -> None:
+    view = await lock_order_view(transaction, order_id, operator)
+    check_can_mark_paid(view)
+    view.order.paid_at = (view.order.paid_at or transaction.now) if is_paid else None

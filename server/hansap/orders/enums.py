@@ -33,6 +33,7 @@ class PaymentTerm(StrEnum):
 class OrderWarning(StrEnum):
     MISSING_EQUIPMENT = "missing_equipment"
     OVERLAPPING_JOB = "overlapping_job"
+    OVERLAPPING_BID = "overlapping_bid"
 
 
 class OrderAction(StrEnum):

@@ -128,7 +128,7 @@ class Order(Base):
     starts_at: Mapped[datetime]
     work_ends_at: Mapped[datetime]
     bidding_ends_at: Mapped[datetime | None]
-    # While unassigned, when to warn the poster; once assigned, when to remind both parties.
+    # The next reminder: to the poster while unassigned, and to both parties once assigned.
     reminder_due_at: Mapped[datetime | None]
 
     bucket_class: Mapped[BucketClass]
@@ -167,6 +167,7 @@ class Order(Base):
     no_show_report: Mapped[NoShowReport | None] = relationship(lazy="raise", viewonly=True)
     ratings: Mapped[list[Rating]] = relationship(lazy="raise", viewonly=True)
     active_bid_count: Mapped[int] = query_expression()
+    is_handed_over: Mapped[bool] = query_expression()
 
     @property
     def party_ids(self) -> list[UUID]:

@@ -25,7 +25,7 @@ from hansap.orders.errors import (
 from hansap.orders.models import AUTO_COMPLETION_DELAY, WORK_DAY_DURATION
 from hansap.orders.view import OrderView
 from hansap.ratings.window import check_rating_window
-from hansap.strikes.models import NoShowStatus
+from hansap.strikes.models import UNRESOLVED_STATUSES, NoShowStatus
 from hansap.users.access import check_can_trade
 
 NO_SHOW_REPORT_WINDOW = timedelta(hours=2)
@@ -57,6 +57,11 @@ def check_state(view: OrderView, expected_state: OrderState) -> None:
 def has_pending_no_show(view: OrderView) -> bool:
     report = view.order.no_show_report
     return report is not None and report.status is NoShowStatus.PENDING
+
+
+def has_unresolved_no_show(view: OrderView) -> bool:
+    report = view.order.no_show_report
+    return report is not None and report.status in UNRESOLVED_STATUSES
 
 
 def check_can_take(view: OrderView, expected_state: OrderState) -> None:
@@ -184,6 +189,6 @@ def check_can_post_again(view: OrderView) -> None:
     check_is_poster(view)
     if view.order.original_order_id:
         raise InvalidOrderStateError("a linked handover is posted from its original order")
-    if view.state in ACTIVE_STATES and not has_pending_no_show(view):
+    if view.state in ACTIVE_STATES and not has_unresolved_no_show(view):
         raise InvalidOrderStateError("the order is still active")
     check_can_trade(view.viewer, view.now)

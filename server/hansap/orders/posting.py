@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from hansap.addresses.lookup import locate_address
+from hansap.errors import check_field
 from hansap.korean_time import combine_korean_time
 from hansap.notifications.kinds import NotificationKind
 from hansap.notifications.outbox import alert_nearby_operators
@@ -15,9 +16,9 @@ from hansap.orders.errors import IdempotencyKeyReusedError
 from hansap.orders.inputs import HandoverInput, OrderInput
 from hansap.orders.models import WORK_DAY_DURATION, Order
 from hansap.orders.permissions import check_can_hand_over, check_can_raise_price
-from hansap.orders.reminders import schedule_unfilled_warning
+from hansap.orders.reminders import schedule_poster_reminder
 from hansap.orders.updates import announce_order_update
-from hansap.orders.validation import check_field, validate_order_input, validate_price
+from hansap.orders.validation import validate_order_input, validate_price
 from hansap.orders.view import lock_order_view
 from hansap.runtime import Transaction
 from hansap.users.access import check_can_trade, lock_current_user
@@ -106,7 +107,7 @@ async def publish_order(transaction: Transaction, order: Order) -> None:
     order.created_at = transaction.now
     order.state = OrderState.OPEN if order.type is OrderType.GENERAL else OrderState.BIDDING
     order.bidding_ends_at = compute_bidding_end(order, transaction.now)
-    schedule_unfilled_warning(order, transaction.now)
+    schedule_poster_reminder(order, transaction.now)
     transaction.session.add(order)
     await transaction.session.flush()
     alert_nearby_operators(transaction, NotificationKind.NEW_ORDER, order)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from hansap.distance import round_to_km
@@ -11,8 +11,9 @@ from hansap.errors import is_allowed
 from hansap.limits import MAX_PRICE_RAISE_COUNT
 from hansap.operators.equipment import owns_bucket_class
 from hansap.orders.allowed_actions import list_allowed_actions
-from hansap.orders.enums import ACTIVE_STATES, UNASSIGNED_STATES, OrderWarning
-from hansap.orders.models import Order, has_state
+from hansap.orders.enums import UNASSIGNED_STATES, OrderWarning
+from hansap.orders.models import Order
+from hansap.orders.overlaps import has_overlapping_bid, has_overlapping_job
 from hansap.orders.schemas import HandoverSummary, OrderDetail, OrderItem, OrderSummary
 from hansap.orders.view import OrderView, read_order_view
 from hansap.profiles.loading import load_profiles
@@ -34,6 +35,11 @@ def get_summary_fields(order: Order, now: datetime) -> Fields:
     return fields | {"state": order.get_state(now)}
 
 
+def get_public_item_fields(order: Order, now: datetime) -> Fields:
+    is_linked_handover = order.original_order_id is not None
+    return get_summary_fields(order, now) | {"is_linked_handover": is_linked_handover}
+
+
 def get_counterpart(order: Order, viewer_id: UUID) -> User | None:
     return order.operator if viewer_id == order.poster_id else order.poster
 
@@ -41,6 +47,8 @@ def get_counterpart(order: Order, viewer_id: UUID) -> User | None:
 def get_party_item_fields(order: Order, party_id: UUID, now: datetime) -> Fields:
     is_poster = party_id == order.poster_id
     return {
+        "is_handed_over": order.is_handed_over,
+        "no_show_status": order.no_show_report.status if order.no_show_report else None,
         "assigned_operator_id": order.assigned_operator_id,
         "agreed_price_krw": order.agreed_price_krw,
         "counterpart": get_counterpart(order, party_id),
@@ -58,7 +66,7 @@ def get_party_item_fields(order: Order, party_id: UUID, now: datetime) -> Fields
 
 def build_order_item(order: Order, party_id: UUID, now: datetime) -> OrderItem:
     """`order` must be loaded with ORDER_ITEM_OPTIONS."""
-    fields = get_summary_fields(order, now) | get_party_item_fields(order, party_id, now)
+    fields = get_public_item_fields(order, now) | get_party_item_fields(order, party_id, now)
     return OrderItem.model_validate(fields)
 
 
@@ -89,11 +97,10 @@ async def load_order_detail(transaction: Transaction, order_id: UUID, viewer: Us
     view = await read_order_view(transaction, order_id, viewer)
     order = view.order
     has_distance = view.distance_m is not None and not view.is_poster
-    fields = get_summary_fields(order, view.now) | {
+    fields = get_public_item_fields(order, view.now) | {
         "description": order.description,
         "payment_term": order.payment_term,
         "work_ends_at": order.work_ends_at,
-        "is_linked_handover": order.original_order_id is not None,
         "allowed_actions": list_allowed_actions(view),
         "counterpart_profile": await load_counterpart_profile(transaction, view),
         "distance_km": round_to_km(view.distance_m or 0) if has_distance else None,
@@ -122,28 +129,25 @@ async def load_counterpart_profile(
 async def load_handover_summary(
     transaction: Transaction, view: OrderView
 ) -> HandoverSummary | None:
-    """The original client learns of a handover only once a colleague has taken it."""
-    if view.handover_id is None:
+    """The original client learns of a handover only while a colleague does the job."""
+    if view.handover_id is None or (view.is_poster and not view.order.is_handed_over):
         return None
     handover = await transaction.session.get_one(
         Order, view.handover_id, options=[joinedload(Order.operator)], populate_existing=True
     )
-    if view.is_poster and handover.operator is None:
-        return None
     return HandoverSummary(
         order_id=handover.id if view.is_operator else None, colleague=handover.operator
     )
 
 
 async def load_warnings(transaction: Transaction, view: OrderView) -> list[OrderWarning]:
-    order = view.order
-    has_overlapping_job = exists().where(
-        Order.assigned_operator_id == view.viewer.id,
-        has_state(*ACTIVE_STATES),
-        Order.starts_at < order.work_ends_at,
-        Order.work_ends_at > order.starts_at,
+    operator_id = view.viewer.id
+    conditions = {
+        OrderWarning.MISSING_EQUIPMENT: ~owns_bucket_class(operator_id, view.order.bucket_class),
+        OrderWarning.OVERLAPPING_JOB: has_overlapping_job(operator_id),
+        OrderWarning.OVERLAPPING_BID: has_overlapping_bid(operator_id),
+    }
+    result = await transaction.session.execute(
+        select(*conditions.values()).where(Order.id == view.order.id)
     )
-    lacks_class = ~owns_bucket_class(view.viewer.id, order.bucket_class)
-    row = (await transaction.session.execute(select(lacks_class, has_overlapping_job))).one()
-    warnings = (OrderWarning.MISSING_EQUIPMENT, OrderWarning.OVERLAPPING_JOB)
-    return [warning for warning, applies in zip(warnings, row, strict=True) if applies]
+    return [warning for warning, applies in zip(conditions, result.one(), strict=True) if applies]

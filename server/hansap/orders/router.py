@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Header
 
 from hansap.addresses.errors import AddressNotFoundError
 from hansap.auth.dependencies import Claims, CurrentUser
-from hansap.orders import assignment, cancellation, completion, posting
+from hansap.orders import assignment, cancellation, completion, earnings, posting
 from hansap.orders.errors import (
     HandoverUnavailableError,
     IdempotencyKeyReusedError,
@@ -122,7 +122,7 @@ async def complete_order(
 async def mark_paid(
     transaction: RequestTransaction, user: CurrentUser, order_id: OrderIdPath
 ) -> OrderDetail:
-    await completion.set_paid(transaction, order_id, user, is_paid=True)
+    await earnings.set_paid(transaction, order_id, user, is_paid=True)
     return await load_order_detail(transaction, order_id, user)
 
 
@@ -130,5 +130,5 @@ async def mark_paid(
 async def mark_unpaid(
     transaction: RequestTransaction, user: CurrentUser, order_id: OrderIdPath
 ) -> OrderDetail:
-    await completion.set_paid(transaction, order_id, user, is_paid=False)
+    await earnings.set_paid(transaction, order_id, user, is_paid=False)
     return await load_order_detail(transaction, order_id, user)

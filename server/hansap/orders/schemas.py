@@ -12,6 +12,7 @@ from hansap.pagination import Page
 from hansap.profiles.schemas import PublicProfile
 from hansap.ratings.schemas import RatingItem
 from hansap.schemas import ApiModel
+from hansap.strikes.models import NoShowStatus
 from hansap.strikes.schemas import NoShowReportItem
 from hansap.users.enums import Role
 from hansap.users.schemas import UserSummary
@@ -47,8 +48,12 @@ class NearbyOrder(OrderSummary):
 
 
 class OrderItem(OrderSummary):
-    """Adds the fields that only the poster and the assigned operator receive."""
+    """Only the poster and the assigned operator receive values in the fields with a default."""
 
+    is_linked_handover: bool
+    is_handed_over: bool = False
+    """A colleague does this job, through a linked handover."""
+    no_show_status: NoShowStatus | None = None
     assigned_operator_id: UUID | None = None
     agreed_price_krw: int | None = None
     counterpart: UserSummary | None = None
@@ -80,7 +85,6 @@ class OrderDetail(OrderItem):
     """The assigned operator for the poster; the poster for anyone else."""
     distance_km: float | None
     own_bid: OwnBid | None
-    is_linked_handover: bool
     warnings: list[OrderWarning] = Field(default_factory=list)
     """What an operator should know before accepting or bidding."""
 

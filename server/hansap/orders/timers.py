@@ -67,7 +67,7 @@ def is_completion_due(now: datetime) -> ColumnElement[bool]:
 
 
 def is_reminder_due(now: datetime) -> ColumnElement[bool]:
-    return has_state(*ACTIVE_STATES) & (Order.reminder_due_at <= now)
+    return has_state(*ACTIVE_STATES) & (Order.reminder_due_at <= now) & ~is_expiry_due(now)
 
 
 async def start_order_batch(transaction: Transaction) -> int:

@@ -4,16 +4,11 @@ from datetime import date, datetime, timedelta
 
 from dateutil.relativedelta import relativedelta
 
-from hansap.errors import InvalidInputError
+from hansap.errors import check_field
 from hansap.korean_time import combine_korean_time, to_korean_date
 from hansap.limits import MAX_ADVANCE_YEARS, MAX_DURATION_YEARS, URGENT_LEAD_MINUTES
 from hansap.orders.enums import OrderType
 from hansap.orders.inputs import OrderInput
-
-
-def check_field(is_valid: bool, field_name: str, rule: str, requirement: str) -> None:
-    if not is_valid:
-        raise InvalidInputError(f"{field_name} {requirement}", fields={field_name: rule})
 
 
 def validate_order_input(order_input: OrderInput, now: datetime) -> None:

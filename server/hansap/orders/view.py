@@ -5,13 +5,14 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import aliased, joinedload, with_expression
+from sqlalchemy.orm import joinedload, with_expression
 
 from hansap.bids.models import Bid
 from hansap.blocks.conditions import has_blocked
 from hansap.distance import is_within_dispatch_radius, measure_distance_m
-from hansap.orders.enums import ABANDONED_STATES, UNASSIGNED_STATES, OrderState
+from hansap.orders.enums import UNASSIGNED_STATES, OrderState
 from hansap.orders.errors import OrderNotFoundError, TakenOrderHiddenError
+from hansap.orders.handover_conditions import Handover, is_handed_over, is_handover_of
 from hansap.orders.models import ACTIVE_BID_COUNT, Order
 from hansap.orders.visibility import (
     IS_NATIONWIDE,
@@ -20,7 +21,6 @@ from hansap.orders.visibility import (
     select_yard_point,
 )
 from hansap.runtime import Transaction
-from hansap.tables import inline_enum
 from hansap.users.models import User
 
 
@@ -62,14 +62,15 @@ ORDER_ITEM_OPTIONS = (
     joinedload(Order.operator),
     joinedload(Order.thread),
     joinedload(Order.ratings),
+    joinedload(Order.no_show_report),
     with_expression(Order.active_bid_count, ACTIVE_BID_COUNT),
+    with_expression(Order.is_handed_over, is_handed_over(Order)),
 )
 
 viewer_id = bindparam("viewer_id", type_=User.id.type)
 yard_point = select_yard_point(viewer_id)
 is_in_range = is_within_dispatch_radius(Order.site_point, yard_point)
 counterpart_id = func.coalesce(func.nullif(Order.poster_id, viewer_id), Order.assigned_operator_id)
-handover = aliased(Order)
 
 SELECT_ORDER_VIEW = (
     select(
@@ -80,16 +81,11 @@ SELECT_ORDER_VIEW = (
         is_order_blocked_for(viewer_id),
         has_blocked(viewer_id, counterpart_id),
         has_blocked(counterpart_id, viewer_id),
-        select(handover.id)
-        .where(
-            handover.original_order_id == Order.id,
-            handover.state.not_in([inline_enum(state) for state in ABANDONED_STATES]),
-        )
-        .scalar_subquery(),
+        select(Handover.id).where(is_handover_of(Order)).scalar_subquery(),
     )
     .outerjoin(Bid, (Bid.order_id == Order.id) & (Bid.operator_id == viewer_id))
     .where(Order.id == bindparam("order_id"))
-    .options(*ORDER_ITEM_OPTIONS, joinedload(Order.no_show_report))
+    .options(*ORDER_ITEM_OPTIONS)
     .execution_options(populate_existing=True)
 )
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from hansap.errors import NotFoundError
+from hansap.errors import NotFoundError, check_field
 from hansap.notifications.kinds import NotificationKind
 from hansap.notifications.outbox import notify_users
 from hansap.orders.job_totals import get_last_worked_date
@@ -16,7 +16,6 @@ from hansap.orders.permissions import (
     check_is_party,
 )
 from hansap.orders.updates import announce_order_update
-from hansap.orders.validation import check_field
 from hansap.orders.view import lock_order_view, read_order_view
 from hansap.runtime import Transaction
 from hansap.users.models import User

@@ -22,6 +22,17 @@ async def test_bid_shows_what_the_client_compares(market, client, operator):
     assert [machine["model"] for machine in bid["operator"]["equipment"]] == ["DX55W"]
 
 
+async def test_bid_shows_that_its_operator_has_an_overlapping_job(market, client, operator):
+    await market.create_job(await market.create_client(), operator, "urgent")
+    order = await market.post_order(client, "urgent")
+    await market.place_bid(operator, order, 500_000)
+    await market.place_bid(await market.create_operator(), order, 600_000)
+
+    bids = await client.load_bids(order)
+
+    assert [bid["hasOverlappingJob"] for bid in bids] == [True, False]
+
+
 async def test_bidder_sees_only_their_own_bid(market, client, operator):
     order = await market.post_order(client, "urgent")
     await market.place_bid(await market.create_operator(), order, 500_000)

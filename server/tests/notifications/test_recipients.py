@@ -82,6 +82,14 @@ async def test_own_classes_filter_is_opt_in(
     assert await market.count_pushes(operator) == expected_count
 
 
+async def test_own_classes_filter_is_ignored_without_equipment(market, client, operator):
+    await operator.update_account(notifyOwnClassesOnly=True)
+
+    await market.post_order(client)
+
+    assert await market.count_pushes(operator) == 1
+
+
 @pytest.mark.usefixtures("time_zone")
 @pytest.mark.parametrize(
     ("start", "end", "times"),

@@ -114,3 +114,21 @@ async def test_overlapping_job_is_a_warning_and_no_refusal(
 
     assert (await operator.load_order(order))["warnings"] == expected_warnings
     assert (await operator.accept_order(order)).status_code == 200
+
+
+async def test_active_bid_at_the_same_time_is_a_warning(market, client, operator):
+    await operator.add_equipment()
+    await market.place_bid(operator, await market.post_order(client, "urgent"))
+
+    order = await market.post_order(client, "urgent")
+
+    assert (await operator.load_order(order))["warnings"] == ["overlapping_bid"]
+
+
+async def test_bid_on_the_order_itself_is_no_warning(market, client, operator):
+    await operator.add_equipment()
+    order = await market.post_order(client, "urgent")
+
+    await market.place_bid(operator, order)
+
+    assert (await operator.load_order(order))["warnings"] == []

@@ -61,6 +61,14 @@ async def test_actions_while_a_no_show_is_pending(market, client, operator):
     assert await load_actions(operator, job) == {"chat", "dispute_no_show", "enter_work_record"}
 
 
+async def test_client_can_post_again_while_a_no_show_is_disputed(market, client, operator):
+    job = await market.create_reported_job(client, operator)
+
+    await operator.dispute_no_show(job)
+
+    assert "post_again" in await load_actions(client, job)
+
+
 async def test_actions_on_a_completed_job(market, client, operator):
     job = await market.create_completed_job(client, operator)
 

@@ -234,3 +234,60 @@ async def test_upheld_no_show_of_the_colleague_leaves_the_job_with_the_first_ope
 
     assert await market.get_strike_kinds(colleague) == ["no_show"]
     assert await operator.load_state(job) == "in_progress"
+
+
+async def test_job_is_listed_as_handed_over_once_a_colleague_takes_it(client, colleague, handover):
+    [job_before] = await client.load_items("/me/orders")
+
+    await colleague.accept_order(handover)
+
+    [job_after] = await client.load_items("/me/orders")
+    assert (job_before["isHandedOver"], job_after["isHandedOver"]) == (False, True)
+
+
+async def test_handover_is_listed_as_linked(operator, handover):
+    [item] = await operator.load_items("/me/orders")
+
+    assert (item["id"], item["isLinkedHandover"]) == (handover["id"], True)
+
+
+@pytest.mark.usefixtures("taken_handover")
+async def test_handed_over_job_causes_no_overlap_warning(market, client, operator):
+    order = await market.post_order(client)
+
+    assert "overlapping_job" not in (await operator.load_order(order))["warnings"]
+
+
+@pytest.mark.usefixtures("taken_handover")
+async def test_each_party_of_a_handover_gets_one_work_reminder(
+    market, client, operator, colleague, job
+):
+    await market.advance_to(get_start(job) - HOUR)
+
+    parties = (client, operator, colleague)
+    assert [await market.count_pushes(party, "work_reminder") for party in parties] == [1, 1, 1]
+
+
+async def test_client_is_told_when_a_handover_ends_before_the_last_day(
+    market, client, operator, colleague
+):
+    job = await market.create_job(client, operator, "monthly")
+    handover = get_json(await operator.hand_over_job(job, priceKrw=None), 201)
+    await operator.choose_bid(await market.place_bid(colleague, handover))
+    await market.advance_to(get_start(job) + DAY)
+
+    await operator.complete_order(handover)
+
+    assert await market.count_pushes(client, "colleague_withdrawn") == 1
+    assert (await client.load_order(job))["handover"] is None
+
+
+async def test_handover_completed_on_the_last_day_stays_with_the_colleague(
+    market, client, operator, job, taken_handover
+):
+    await market.advance_to(get_start(job))
+
+    await operator.complete_order(taken_handover)
+
+    assert await market.count_pushes(client, "colleague_withdrawn") == 0
+    assert (await client.load_order(job))["isHandedOver"] is True

@@ -3,6 +3,7 @@
 import pytest
 
 from hansap.background import drain_outbox
+from hansap.orders.timers import send_due_reminders
 from tests.support.responses import get_error, get_invalid_fields, get_json
 from tests.support.times import DAY, HOUR, SECOND, get_start, parse_korean_time
 
@@ -84,12 +85,45 @@ async def test_assigned_order_gets_no_unfilled_warning(market, client, operator)
     assert await market.count_pushes(client, "order_unfilled") == 0
 
 
-async def test_order_posted_within_12_hours_of_its_start_gets_no_warning(market, client):
+async def test_order_posted_within_12_hours_of_its_start_is_warned_after_an_hour(market, client):
     await market.post_order(client, workDate=market.get_date(0), startTime="20:00")
+    warning_counts = []
 
-    await market.advance_by(HOUR)
+    for duration in (HOUR - SECOND, SECOND, HOUR):
+        await market.advance_by(duration)
+        warning_counts.append(await market.count_pushes(client, "order_unfilled"))
 
-    assert await market.count_pushes(client, "order_unfilled") == 0
+    assert warning_counts == [0, 1, 1]
+
+
+async def test_poster_is_told_once_that_bidding_has_ended(market, client, operator):
+    await market.place_bid(operator, await market.post_order(client, "urgent"))
+
+    for _ in range(2):
+        await market.advance_by(HOUR)
+
+    kinds = [push.data["kind"] for push in await market.get_pushes(client)]
+    assert kinds == ["bid_received", "bidding_ended"]
+
+
+async def test_bidding_end_without_bids_sends_no_reminder_ahead_of_the_expiry(market, client):
+    await market.post_order(client, "urgent")
+    market.clock.now += HOUR
+
+    await send_due_reminders(market.runtime)
+
+    assert await market.get_pushes(client) == []
+
+
+async def test_unchosen_monthly_order_is_warned_after_its_bidding_end(market, client, operator):
+    order = await market.post_order(client, "monthly")
+    await market.place_bid(operator, order)
+
+    await market.advance_by(72 * HOUR)
+    await market.advance_to(get_start(order) - 12 * HOUR)
+
+    kinds = [push.data["kind"] for push in await market.get_pushes(client)]
+    assert kinds == ["bid_received", "bidding_ended", "order_unfilled"]
 
 
 @pytest.mark.usefixtures("time_zone")

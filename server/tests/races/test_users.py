@@ -75,6 +75,16 @@ async def test_accept_during_the_accounts_deletion_is_refused(market, client, op
     assert await client.load_state(order) == "open"
 
 
+async def test_accept_ahead_of_the_posters_deletion_blocks_it(market, client, operator):
+    order = await market.post_order(client)
+
+    _, response = await race_for_order(
+        market, order, operator.accept_order(order), client.delete("/me")
+    )
+
+    assert get_error(response) == (409, "deletion_blocked")
+
+
 async def test_order_posted_ahead_of_a_deletion_is_cancelled(market, client):
     await race_for_user(market, client, market.submit_order(client), client.delete("/me"))
 

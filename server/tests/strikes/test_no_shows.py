@@ -191,3 +191,11 @@ async def test_report_cannot_be_upheld_after_completion(market, client, operator
     await market.advance_by(MINUTE)
 
     assert (changed_rows, await market.get_strike_kinds(operator)) == ([], [])
+
+
+async def test_order_list_shows_the_reports_status(market, client, operator):
+    await market.create_reported_job(client, operator)
+
+    [item] = await client.load_items("/me/orders")
+
+    assert item["noShowStatus"] == "pending"

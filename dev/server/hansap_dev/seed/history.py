@@ -10,7 +10,8 @@ from hansap.background import drain_outbox
 from hansap.korean_time import combine_korean_time, to_korean_date
 from hansap.notifications.models import Notification
 from hansap.orders.assignment import accept_order
-from hansap.orders.completion import confirm_completion, set_paid
+from hansap.orders.completion import confirm_completion
+from hansap.orders.earnings import set_paid
 from hansap.ratings.rating import submit_rating
 from hansap.ratings.schemas import RatingInput
 from hansap.work_records.records import confirm_work_record, save_work_record

@@ -12,10 +12,10 @@ down_revision = None
 
 NOTIFICATION_KINDS = """
     new_order price_raised order_accepted order_unfilled order_expired order_cancelled
-    order_completed bid_received bid_won bid_lost work_reminder handover_taken handover_ended
-    colleague_withdrawn no_show_reported no_show_disputed no_show_upheld no_show_dismissed
-    user_restricted work_record_entered work_record_confirmed rating_received ratings_revealed
-    licence_verified licence_rejected chat_message
+    order_completed bid_received bidding_ended bid_won bid_lost work_reminder handover_taken
+    handover_ended colleague_withdrawn no_show_reported no_show_disputed no_show_upheld
+    no_show_dismissed user_restricted work_record_entered work_record_confirmed rating_received
+    ratings_revealed licence_verified licence_rejected chat_message
 """
 
 
@@ -407,6 +407,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_bids_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bids")),
         sa.UniqueConstraint("order_id", "operator_id", name=op.f("uq_bids_order_id_operator_id")),
+    )
+    op.create_index(
+        "ix_bids_active", "bids", ["operator_id"], postgresql_where=sa.text("state = 'active'")
     )
     op.create_index(
         "ix_bids_one_won",
