@@ -48,7 +48,7 @@ def logs():
 
 
 @pytest.fixture
-async def market(shared_app, http_client, database_url, logs):
+async def marketplace(shared_app, http_client, database_url, logs):
     """An empty marketplace with new fakes, at START_TIME."""
     runtime = shared_app.state.runtime
     clock, fakes = runtime.adapters.clock, Fakes()
@@ -60,14 +60,14 @@ async def market(shared_app, http_client, database_url, logs):
 
 
 @pytest.fixture
-async def client(market):
-    return await market.create_client()
+async def client(marketplace):
+    return await marketplace.create_client()
 
 
 @pytest.fixture
-async def operator(market):
+async def operator(marketplace):
     """On the Free plan, 10 km from the site."""
-    return await market.create_operator()
+    return await marketplace.create_operator()
 
 
 @pytest.fixture(scope="session")
@@ -77,8 +77,8 @@ async def server_url(shared_app):
 
 
 @pytest.fixture
-async def sockets(market, server_url):
-    factory = SocketFactory(market, server_url)
+async def sockets(marketplace, server_url):
+    factory = SocketFactory(marketplace, server_url)
     yield factory
     await factory.close_sockets()
 

@@ -10,22 +10,22 @@ from tests.support.sockets import get_error_code
 from tests.support.times import DAY, HOUR, MINUTE, get_start
 
 
-async def test_01_first_order_is_open_and_pushed_to_an_operator_10_km_away(market):
-    operator = await market.create_operator(distance_km=10)
-    client = await sign_in(market)
+async def test_01_first_order_is_open_and_pushed_to_an_operator_10_km_away(marketplace):
+    operator = await marketplace.create_operator(distance_km=10)
+    client = await sign_in(marketplace)
     await client.update_account(displayName="김소장", activeRole="client")
 
-    order = await market.post_order(client, priceKrw=400_000, workDate=market.get_date(1))
+    order = await marketplace.post_order(client, priceKrw=400_000, workDate=marketplace.get_date(1))
 
     [listed_order] = await client.load_items("/me/orders")
     assert (listed_order["id"], listed_order["state"]) == (order["id"], "open")
-    [push] = await market.get_pushes(operator)
+    [push] = await marketplace.get_pushes(operator)
     assert (push.data["kind"], push.data["orderId"]) == ("new_order", order["id"])
 
 
-async def test_02_first_accept_wins(market, client):
-    operators = await market.create_operators(2)
-    order = await market.post_order(client)
+async def test_02_first_accept_wins(marketplace, client):
+    operators = await marketplace.create_operators(2)
+    order = await marketplace.post_order(client)
 
     responses = await asyncio.gather(*(operator.accept_order(order) for operator in operators))
 
@@ -35,36 +35,38 @@ async def test_02_first_accept_wins(market, client):
     assert (await client.load_order(order))["assignedOperatorId"] == winner.id
 
 
-async def test_03_urgent_order_reaches_25_km_but_not_35_km(market, client):
-    near_operator = await market.create_operator(distance_km=25)
-    far_operator = await market.create_operator(distance_km=35)
+async def test_03_urgent_order_reaches_25_km_but_not_35_km(marketplace, client):
+    near_operator = await marketplace.create_operator(distance_km=25)
+    far_operator = await marketplace.create_operator(distance_km=35)
 
-    order = await market.post_order(client, "urgent")
+    order = await marketplace.post_order(client, "urgent")
 
     assert get_ids(await near_operator.load_items("/orders/nearby")) == [order["id"]]
-    assert await market.count_pushes(near_operator, "new_order") == 1
+    assert await marketplace.count_pushes(near_operator, "new_order") == 1
     assert await far_operator.load_items("/orders/nearby") == []
-    assert await market.get_pushes(far_operator) == []
+    assert await marketplace.get_pushes(far_operator) == []
 
 
-async def test_04_urgent_order_without_bids_expires_after_60_minutes(market, client):
-    order = await market.post_order(client, "urgent")
+async def test_04_urgent_order_without_bids_expires_after_60_minutes(marketplace, client):
+    order = await marketplace.post_order(client, "urgent")
 
-    await market.advance_by(60 * MINUTE)
+    await marketplace.advance_by(60 * MINUTE)
 
     assert await client.load_state(order) == "expired"
-    assert await market.count_pushes(client, "order_expired") == 1
+    assert await marketplace.count_pushes(client, "order_expired") == 1
 
 
-async def test_05_choosing_a_bid_pushes_the_results_and_opens_the_chat(market, client, sockets):
-    winner, *losers = operators = await market.create_operators(3)
-    order = await market.post_order(client, "urgent")
-    winning_bid, *_ = [await market.place_bid(operator, order) for operator in operators]
+async def test_05_choosing_a_bid_pushes_the_results_and_opens_the_chat(
+    marketplace, client, sockets
+):
+    winner, *losers = operators = await marketplace.create_operators(3)
+    order = await marketplace.post_order(client, "urgent")
+    winning_bid, *_ = [await marketplace.place_bid(operator, order) for operator in operators]
 
     job = get_json(await client.choose_bid(winning_bid))
 
-    assert await market.count_pushes(winner, "bid_won") == 1
-    assert [await market.count_pushes(loser, "bid_lost") for loser in losers] == [1, 1]
+    assert await marketplace.count_pushes(winner, "bid_won") == 1
+    assert [await marketplace.count_pushes(loser, "bid_lost") for loser in losers] == [1, 1]
     client_socket = await sockets.connect_to_thread(client, job)
     winner_socket = await sockets.connect_to_thread(winner, job)
     await client_socket.send_message(job, "잘 부탁드립니다")
@@ -72,39 +74,41 @@ async def test_05_choosing_a_bid_pushes_the_results_and_opens_the_chat(market, c
     assert message["text"] == "잘 부탁드립니다"
 
 
-async def test_06_monthly_order_of_20_days_is_refused_on_its_end_date(market, client):
-    response = await market.submit_order(
-        client, "monthly", workDate=market.get_date(1), endDate=market.get_date(20)
+async def test_06_monthly_order_of_20_days_is_refused_on_its_end_date(marketplace, client):
+    response = await marketplace.submit_order(
+        client, "monthly", workDate=marketplace.get_date(1), endDate=marketplace.get_date(20)
     )
 
     assert get_invalid_fields(response) == {"endDate": "too_early"}
 
 
-async def test_07_sixth_action_on_free_needs_a_lite_purchase(market, client, operator):
+async def test_07_sixth_action_on_free_needs_a_lite_purchase(marketplace, client, operator):
     for _ in range(5):
-        await market.place_bid(operator, await market.post_order(client, "urgent"))
-    order = await market.post_order(client, "urgent")
+        await marketplace.place_bid(operator, await marketplace.post_order(client, "urgent"))
+    order = await marketplace.post_order(client, "urgent")
     assert get_error(await operator.submit_bid(order)) == (402, "action_limit_reached")
 
-    await operator.submit_receipt(market.issue_receipt("lite"))
+    await operator.submit_receipt(marketplace.issue_receipt("lite"))
 
     assert get_json(await operator.submit_bid(order))["ownBid"]["state"] == "active"
 
 
-async def test_08_third_cancel_strike_restricts_posting_for_7_days(market, client, operator):
-    await market.record_cancel_strikes(client, 2)
-    job = await market.create_job(client, operator)
-    await market.advance_to(get_start(job) - 10 * HOUR)
+async def test_08_third_cancel_strike_restricts_posting_for_7_days(marketplace, client, operator):
+    await marketplace.record_cancel_strikes(client, 2)
+    job = await marketplace.create_job(client, operator)
+    await marketplace.advance_to(get_start(job) - 10 * HOUR)
 
     await client.cancel_order(job)
 
-    assert await client.load_restriction_end() == market.clock.now + 7 * DAY
-    assert get_error(await market.submit_order(client)) == (403, "user_restricted")
+    assert await client.load_restriction_end() == marketplace.clock.now + 7 * DAY
+    assert get_error(await marketplace.submit_order(client)) == (403, "user_restricted")
 
 
-async def test_09_block_closes_the_chat_and_hides_the_orders(market, client, operator, sockets):
-    job = await market.create_job(client, operator)
-    await market.post_order(client)
+async def test_09_block_closes_the_chat_and_hides_the_orders(
+    marketplace, client, operator, sockets
+):
+    job = await marketplace.create_job(client, operator)
+    await marketplace.post_order(client)
     client_socket = await sockets.connect_to_thread(client, job)
     operator_socket = await sockets.connect_to_thread(operator, job)
     assert len(await operator.load_items("/orders/nearby")) == 1
@@ -117,8 +121,8 @@ async def test_09_block_closes_the_chat_and_hides_the_orders(market, client, ope
     assert await operator.load_items("/orders/nearby") == []
 
 
-async def test_10_rating_is_hidden_until_the_operator_rates(market, client, operator):
-    job = await market.create_completed_job(client, operator)
+async def test_10_rating_is_hidden_until_the_operator_rates(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator)
     await client.rate_order(job, stars=2)
     assert (await operator.load_order(job))["ratingReceived"] is None
 
@@ -127,24 +131,24 @@ async def test_10_rating_is_hidden_until_the_operator_rates(market, client, oper
     assert (await operator.load_order(job))["ratingReceived"]["stars"] == 2
 
 
-async def test_10_rating_is_hidden_until_14_days_pass(market, client, operator):
-    job = await market.create_completed_job(client, operator)
+async def test_10_rating_is_hidden_until_14_days_pass(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator)
     await client.rate_order(job, stars=2)
     assert (await operator.load_order(job))["ratingReceived"] is None
 
-    await market.advance_by(14 * DAY)
+    await marketplace.advance_by(14 * DAY)
 
     assert (await operator.load_order(job))["ratingReceived"]["stars"] == 2
 
 
-async def test_11_verified_licence_puts_the_badge_on_bids(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_11_verified_licence_puts_the_badge_on_bids(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
     await operator.upload_licence(encode_image())
     [bid] = await client.load_bids(order)
     assert bid["operator"]["isLicenceVerified"] is False
 
-    await verify_pending_licence(market)
+    await verify_pending_licence(marketplace)
 
     [bid] = await client.load_bids(order)
     assert bid["operator"]["isLicenceVerified"] is True

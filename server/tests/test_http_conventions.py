@@ -21,14 +21,14 @@ def test_committed_openapi_file_is_current(shared_app):
     assert json.loads(OPENAPI_PATH.read_text(encoding="utf-8")) == shared_app.openapi()
 
 
-async def test_health_check_answers(market):
-    assert get_json(await market.http_client.get("/health")) == {"status": "ok"}
+async def test_health_check_answers(marketplace):
+    assert get_json(await marketplace.http_client.get("/health")) == {"status": "ok"}
 
 
-async def test_response_carries_the_servers_time_for_countdowns(market, client):
+async def test_response_carries_the_servers_time_for_countdowns(marketplace, client):
     response = await client.get("/me")
 
-    assert parse_instant(response.headers["X-Server-Time"]) == market.clock.now
+    assert parse_instant(response.headers["X-Server-Time"]) == marketplace.clock.now
 
 
 async def test_unknown_route_answers_in_the_error_format(client):

@@ -67,7 +67,7 @@ def production_values(monkeypatch, closed_port):
 
 
 @pytest.fixture
-async def use_production_adapters(market, production_values, closed_port):
+async def use_production_adapters(marketplace, production_values, closed_port):
     """Return a function that gives the application the production adapters, but the test clock."""
     async with AsyncExitStack() as stack:
 
@@ -76,6 +76,6 @@ async def use_production_adapters(market, production_values, closed_port):
             adapters = await stack.enter_async_context(
                 open_production_adapters(ProductionSettings(**values))
             )
-            market.runtime.adapters = replace(adapters, clock=market.clock)
+            marketplace.runtime.adapters = replace(adapters, clock=marketplace.clock)
 
         yield install_adapters

@@ -19,19 +19,19 @@ async def gateway(service, use_production_adapters):
 
 
 @pytest.fixture
-async def order(market, client, operator):
-    return await market.post_order(client)
+async def order(marketplace, client, operator):
+    return await marketplace.post_order(client)
 
 
-async def exhaust_retries(market):
+async def exhaust_retries(marketplace):
     for _ in range(6):
-        await drain_outbox(market.runtime)
-        market.clock.now += MINUTE
+        await drain_outbox(marketplace.runtime)
+        marketplace.clock.now += MINUTE
 
 
-async def has_device_token(market, user):
+async def has_device_token(marketplace, user):
     statement = "SELECT FROM device_tokens WHERE user_id = :id"
-    return bool(await market.execute_sql(statement, id=user.id))
+    return bool(await marketplace.execute_sql(statement, id=user.id))
 
 
 def build_data(order):
@@ -43,8 +43,8 @@ def build_data(order):
     }
 
 
-async def test_android_push_has_flat_data_and_a_channel(market, gateway, operator, order):
-    await exhaust_retries(market)
+async def test_android_push_has_flat_data_and_a_channel(marketplace, gateway, operator, order):
+    await exhaust_retries(marketplace)
 
     expected = {
         "tokens": [operator.device_token],
@@ -59,10 +59,12 @@ async def test_android_push_has_flat_data_and_a_channel(market, gateway, operato
     assert gateway.payloads == [{"notifications": [expected]}]
 
 
-async def test_ios_push_has_the_topic_and_its_data_under_body(market, gateway, operator, order):
+async def test_ios_push_has_the_topic_and_its_data_under_body(
+    marketplace, gateway, operator, order
+):
     await operator.put("/device-tokens", {"token": "apns-token", "platform": "ios"})
 
-    await drain_outbox(market.runtime)
+    await drain_outbox(marketplace.runtime)
 
     [notification] = gateway.payloads[0]["notifications"]
     assert (notification["platform"], notification["topic"]) == (1, "kr.hansap.app")
@@ -73,12 +75,14 @@ async def test_ios_push_has_the_topic_and_its_data_under_body(market, gateway, o
 @pytest.mark.parametrize(
     "error", ["BadDeviceToken", "Unregistered", "Requested entity was not found."]
 )
-async def test_token_that_the_gateway_reports_invalid_is_removed(market, gateway, operator, error):
+async def test_token_that_the_gateway_reports_invalid_is_removed(
+    marketplace, gateway, operator, error
+):
     gateway.body = build_response(error=error)
 
-    await exhaust_retries(market)
+    await exhaust_retries(marketplace)
 
-    assert (len(gateway.payloads), await has_device_token(market, operator)) == (1, False)
+    assert (len(gateway.payloads), await has_device_token(marketplace, operator)) == (1, False)
 
 
 @pytest.mark.usefixtures("order")
@@ -93,19 +97,21 @@ async def test_token_that_the_gateway_reports_invalid_is_removed(market, gateway
     ],
 )
 async def test_other_failure_is_retried_three_times_and_keeps_the_token(
-    market, gateway, operator, status, body
+    marketplace, gateway, operator, status, body
 ):
     gateway.status, gateway.body = status, body
 
-    await exhaust_retries(market)
+    await exhaust_retries(marketplace)
 
-    assert (len(gateway.payloads), await has_device_token(market, operator)) == (4, True)
+    assert (len(gateway.payloads), await has_device_token(marketplace, operator)) == (4, True)
 
 
 @pytest.mark.usefixtures("order")
-async def test_push_stays_queued_when_the_gateway_is_unreachable(market, use_production_adapters):
+async def test_push_stays_queued_when_the_gateway_is_unreachable(
+    marketplace, use_production_adapters
+):
     await use_production_adapters()
 
-    await drain_outbox(market.runtime)
+    await drain_outbox(marketplace.runtime)
 
-    assert await market.execute_sql("SELECT attempt_count FROM push_deliveries") == [(1,)]
+    assert await marketplace.execute_sql("SELECT attempt_count FROM push_deliveries") == [(1,)]

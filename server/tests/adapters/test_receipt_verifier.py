@@ -52,19 +52,21 @@ async def test_unusable_answer_counts_as_unavailable(verifier, operator, status,
     assert get_error(response) == (503, "receipt_verifier_unavailable")
 
 
-async def test_sandbox_receipt_is_refused_when_the_verifier_rejects_it(market, verifier, operator):
+async def test_sandbox_receipt_is_refused_when_the_verifier_rejects_it(
+    marketplace, verifier, operator
+):
     verifier.body = {"valid": False}
 
-    response = await operator.submit_receipt(market.issue_receipt("vip"))
+    response = await operator.submit_receipt(marketplace.issue_receipt("vip"))
 
     assert get_error(response) == (422, "receipt_invalid")
 
 
 async def test_sandbox_receipt_is_refused_without_a_verifier(
-    market, operator, use_production_adapters
+    marketplace, operator, use_production_adapters
 ):
     await use_production_adapters()
 
-    response = await operator.submit_receipt(market.issue_receipt("vip"))
+    response = await operator.submit_receipt(marketplace.issue_receipt("vip"))
 
     assert get_error(response) == (422, "receipt_invalid")

@@ -38,26 +38,26 @@ async def mailbox(use_production_adapters):
         yield mailbox
 
 
-async def test_emailed_code_signs_in(market, mailbox):
-    challenge = get_json(await request_code(market, "Kim@Example.com"))
+async def test_emailed_code_signs_in(marketplace, mailbox):
+    challenge = get_json(await request_code(marketplace, "Kim@Example.com"))
     [code] = re.findall(r"\d{6}", mailbox.parse_message().get_content())
 
-    response = await submit_code(market, challenge | {"code": code})
+    response = await submit_code(marketplace, challenge | {"code": code})
 
     assert mailbox.envelopes[0].rcpt_tos == ["kim@example.com"]
     assert response.status_code == 200
 
 
-async def test_korean_subject_and_text_arrive_intact(market, mailbox):
-    await request_code(market, "kim@example.com")
+async def test_korean_subject_and_text_arrive_intact(marketplace, mailbox):
+    await request_code(marketplace, "kim@example.com")
 
     message = mailbox.parse_message()
     assert message["Subject"] == "한삽 인증번호"
     assert message.get_content().startswith("[한삽] 인증번호")
 
 
-async def test_message_has_the_headers_that_mail_providers_require(market, mailbox):
-    await request_code(market, "kim@example.com")
+async def test_message_has_the_headers_that_mail_providers_require(marketplace, mailbox):
+    await request_code(marketplace, "kim@example.com")
 
     message = mailbox.parse_message()
     assert message["From"] == "Hansap <no-reply@hansap.example>"
@@ -65,37 +65,37 @@ async def test_message_has_the_headers_that_mail_providers_require(market, mailb
     assert message["Date"].datetime is not None
 
 
-async def test_rejected_message_is_reported_without_logging_the_address(market, mailbox, logs):
+async def test_rejected_message_is_reported_without_logging_the_address(marketplace, mailbox, logs):
     mailbox.reply = "550 kim@example.com is unknown"
 
-    assert get_error(await request_code(market, "kim@example.com")) == DELIVERY_FAILED
+    assert get_error(await request_code(marketplace, "kim@example.com")) == DELIVERY_FAILED
     assert "kim@" not in str(logs)
 
 
 @pytest.mark.parametrize("address", ["김소장@example.com", "kim@한삽.example.com"])
 async def test_non_ascii_address_is_reported_when_the_server_lacks_smtputf8(
-    market, mailbox, address
+    marketplace, mailbox, address
 ):
-    assert get_error(await request_code(market, address)) == DELIVERY_FAILED
+    assert get_error(await request_code(marketplace, address)) == DELIVERY_FAILED
     assert mailbox.envelopes == []
 
 
 async def test_default_security_sends_nothing_without_starttls(
-    market, mailbox, use_production_adapters
+    marketplace, mailbox, use_production_adapters
 ):
     await use_production_adapters(smtp_port=mailbox.port)
 
-    assert get_error(await request_code(market, "kim@example.com")) == DELIVERY_FAILED
+    assert get_error(await request_code(marketplace, "kim@example.com")) == DELIVERY_FAILED
     assert mailbox.envelopes == []
 
 
-async def test_refused_connection_is_reported(market, use_production_adapters, closed_port):
+async def test_refused_connection_is_reported(marketplace, use_production_adapters, closed_port):
     await use_production_adapters(smtp_port=closed_port)
 
-    assert get_error(await request_code(market, "kim@example.com")) == DELIVERY_FAILED
+    assert get_error(await request_code(marketplace, "kim@example.com")) == DELIVERY_FAILED
 
 
-async def test_silent_server_times_out(market, use_production_adapters, silent_port):
+async def test_silent_server_times_out(marketplace, use_production_adapters, silent_port):
     await use_production_adapters(smtp_port=silent_port, outbound_timeout_seconds=0.05)
 
-    assert get_error(await request_code(market, "kim@example.com")) == DELIVERY_FAILED
+    assert get_error(await request_code(marketplace, "kim@example.com")) == DELIVERY_FAILED

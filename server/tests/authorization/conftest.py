@@ -22,14 +22,14 @@ class Scenario:
 
 
 @pytest.fixture
-async def scenario(market):
-    client, stranger, losing_bidder, operator = await market.create_operators(4)
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(losing_bidder, order)
-    winning_bid = await market.place_bid(operator, order)
+async def scenario(marketplace):
+    client, stranger, losing_bidder, operator = await marketplace.create_operators(4)
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(losing_bidder, order)
+    winning_bid = await marketplace.place_bid(operator, order)
     job = get_json(await client.choose_bid(winning_bid))
-    await market.send_message(client, job)
-    market.clock.now = get_start(job)
+    await marketplace.send_message(client, job)
+    marketplace.clock.now = get_start(job)
     get_json(await operator.save_work_record(job))
     path_values = {
         "orderId": job["id"],

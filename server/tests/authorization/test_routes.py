@@ -68,12 +68,12 @@ ROUTES = {
 SIGNED_IN_OPERATIONS = sorted(ROUTES.keys() - PUBLIC_OPERATIONS)
 
 
-def build_request(market, scenario, operation_id):
+def build_request(marketplace, scenario, operation_id):
     """Return the arguments of a request with valid input, so that only the caller decides."""
     job, winning_bid = scenario.job, scenario.winning_bid
     equipment = {"bucketClass": "0.6", "model": "DX140W", "year": 2022}
     bodies = {
-        "postOrder": market.build_order_input(),
+        "postOrder": marketplace.build_order_input(),
         "raisePrice": {"priceKrw": 500_000},
         "handOverJob": {"priceKrw": 500_000},
         "submitBid": {"amountKrw": 500_000},
@@ -86,7 +86,7 @@ def build_request(market, scenario, operation_id):
         "updateEquipment": equipment,
         "createBlock": {"blockedId": scenario.client.id, "reason": "욕설", "orderId": job["id"]},
         "registerDeviceToken": {"token": "device", "platform": "ios"},
-        "submitReceipt": {"receipt": market.issue_receipt("lite")},
+        "submitReceipt": {"receipt": marketplace.issue_receipt("lite")},
     }
     other_inputs = {
         "uploadLicence": {"files": {"file": encode_image()}},
@@ -103,45 +103,48 @@ def test_every_route_has_an_expectation():
     assert ROUTES.keys() == PUBLIC_OPERATIONS | EXPECTED_STATUSES.keys()
 
 
-async def test_every_signed_in_route_refuses_an_anonymous_user(market, scenario):
+async def test_every_signed_in_route_refuses_an_anonymous_user(marketplace, scenario):
     results = {}
 
     for operation_id in SIGNED_IN_OPERATIONS:
-        request = build_request(market, scenario, operation_id)
-        response = await market.http_client.request(url=request.pop("path"), **request)
+        request = build_request(marketplace, scenario, operation_id)
+        response = await marketplace.http_client.request(url=request.pop("path"), **request)
         results[operation_id] = get_error(response)
 
     assert results == dict.fromkeys(SIGNED_IN_OPERATIONS, (401, "unauthenticated"))
 
 
-async def test_every_signed_in_route_refuses_a_revoked_session(market, scenario):
+async def test_every_signed_in_route_refuses_a_revoked_session(marketplace, scenario):
     await scenario.client.sign_out()
     results = {}
 
     for operation_id in SIGNED_IN_OPERATIONS:
-        response = await scenario.client.request(**build_request(market, scenario, operation_id))
+        response = await scenario.client.request(
+            **build_request(marketplace, scenario, operation_id)
+        )
         results[operation_id] = get_error(response)
 
     assert results == dict.fromkeys(SIGNED_IN_OPERATIONS, (401, "unauthenticated"))
 
 
 @pytest.mark.parametrize("operation_id", SIGNED_IN_OPERATIONS)
-async def test_stranger_losing_bidder_and_blocked_party(market, scenario, operation_id):
+async def test_stranger_losing_bidder_and_blocked_party(marketplace, scenario, operation_id):
     callers = (scenario.stranger, scenario.losing_bidder, scenario.blocked_party)
 
     responses = [
-        await caller.request(**build_request(market, scenario, operation_id)) for caller in callers
+        await caller.request(**build_request(marketplace, scenario, operation_id))
+        for caller in callers
     ]
 
     assert tuple(response.status_code for response in responses) == EXPECTED_STATUSES[operation_id]
 
 
-async def test_no_list_shows_a_stranger_anything_of_the_job(market, scenario):
-    await drain_outbox(market.runtime)
+async def test_no_list_shows_a_stranger_anything_of_the_job(marketplace, scenario):
+    await drain_outbox(marketplace.runtime)
     operation_ids = [name for name in OWN_DATA_OPERATIONS[200] if ROUTES[name][0] == "GET"]
 
     responses = [
-        await scenario.stranger.request(**build_request(market, scenario, operation_id))
+        await scenario.stranger.request(**build_request(marketplace, scenario, operation_id))
         for operation_id in operation_ids
     ]
 

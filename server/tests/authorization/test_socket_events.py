@@ -41,11 +41,11 @@ async def test_stranger_losing_bidder_and_blocked_party(sockets, scenario, paylo
 
 @pytest.mark.parametrize("event_name", EXPECTED_CODES)
 async def test_session_revoked_behind_an_open_socket(
-    market, sockets, scenario, payload, event_name
+    marketplace, sockets, scenario, payload, event_name
 ):
     socket = await sockets.connect_user(scenario.client)
 
-    await market.execute_sql("DELETE FROM auth_sessions")
+    await marketplace.execute_sql("DELETE FROM auth_sessions")
 
     assert get_error_code(await socket.call_event(event_name, payload)) == "unauthenticated"
 
@@ -72,11 +72,11 @@ async def test_events_of_an_anonymous_connection_are_ignored(sockets, payload):
     assert first_reply.startswith(connect_error)
 
 
-async def test_refused_join_delivers_no_message(market, sockets, client, operator):
-    job = await market.create_job(client, operator)
-    socket = await sockets.connect_user(await market.create_operator())
+async def test_refused_join_delivers_no_message(marketplace, sockets, client, operator):
+    job = await marketplace.create_job(client, operator)
+    socket = await sockets.connect_user(await marketplace.create_operator())
     await socket.join_thread(job)
 
-    await market.send_message(client, job)
+    await marketplace.send_message(client, job)
 
     assert await socket.collect_payloads("message:new") == []

@@ -9,9 +9,9 @@ from tests.support.times import HOUR, MINUTE, SECOND
     [("urgent", 100_000, 3_000_000), ("monthly", 1_000_000, 60_000_000)],
 )
 async def test_amount_range_follows_the_type(
-    market, client, operator, order_type, minimum, maximum
+    marketplace, client, operator, order_type, minimum, maximum
 ):
-    order = await market.post_order(client, order_type)
+    order = await marketplace.post_order(client, order_type)
     amounts = (minimum - 1, minimum, maximum, maximum + 1)
 
     responses = [await operator.submit_bid(order, amount_krw) for amount_krw in amounts]
@@ -19,9 +19,9 @@ async def test_amount_range_follows_the_type(
     assert [response.status_code for response in responses] == [422, 200, 200, 422]
 
 
-async def test_second_bid_edits_the_first(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    first = await market.place_bid(operator, order, 700_000)
+async def test_second_bid_edits_the_first(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    first = await marketplace.place_bid(operator, order, 700_000)
 
     await operator.submit_bid(order, 650_000, "바로 출발합니다")
 
@@ -29,27 +29,27 @@ async def test_second_bid_edits_the_first(market, client, operator):
     assert (bid["id"], bid["amountKrw"], bid["note"]) == (first["id"], 650_000, "바로 출발합니다")
 
 
-async def test_client_is_pushed_for_each_new_bid_but_not_for_an_edit(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order, 700_000)
-    await market.place_bid(operator, order, 650_000)
-    await market.place_bid(await market.create_operator(), order)
+async def test_client_is_pushed_for_each_new_bid_but_not_for_an_edit(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order, 700_000)
+    await marketplace.place_bid(operator, order, 650_000)
+    await marketplace.place_bid(await marketplace.create_operator(), order)
 
-    assert await market.count_pushes(client, "bid_received") == 2
+    assert await marketplace.count_pushes(client, "bid_received") == 2
 
 
-async def test_withdrawn_bid_leaves_the_clients_list(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_withdrawn_bid_leaves_the_clients_list(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
 
     await operator.withdraw_bid(order)
 
     assert await client.load_bids(order) == []
 
 
-async def test_bidding_again_reactivates_the_withdrawn_bid(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    first = await market.place_bid(operator, order)
+async def test_bidding_again_reactivates_the_withdrawn_bid(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    first = await marketplace.place_bid(operator, order)
     await operator.withdraw_bid(order)
 
     await operator.submit_bid(order)
@@ -57,16 +57,16 @@ async def test_bidding_again_reactivates_the_withdrawn_bid(market, client, opera
     assert get_ids(await client.load_bids(order)) == [first["id"]]
 
 
-async def test_bid_can_be_withdrawn_after_the_window(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
-    await market.advance_by(2 * HOUR)
+async def test_bid_can_be_withdrawn_after_the_window(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
+    await marketplace.advance_by(2 * HOUR)
 
     assert get_json(await operator.withdraw_bid(order))["ownBid"]["state"] == "withdrawn"
 
 
-async def test_chosen_bid_cannot_be_withdrawn_or_edited(market, client, operator):
-    job = await market.create_job(client, operator, "urgent")
+async def test_chosen_bid_cannot_be_withdrawn_or_edited(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, "urgent")
 
     assert get_error(await operator.withdraw_bid(job)) == (409, "invalid_order_state")
     assert get_error(await operator.submit_bid(job, 2_000_000)) == (409, "invalid_order_state")
@@ -76,13 +76,13 @@ async def test_chosen_bid_cannot_be_withdrawn_or_edited(market, client, operator
     ("order_type", "window"), [("urgent", 60 * MINUTE), ("monthly", 72 * HOUR)]
 )
 async def test_bid_is_editable_until_the_window_ends_without_the_worker(
-    market, client, operator, order_type, window
+    marketplace, client, operator, order_type, window
 ):
-    order = await market.post_order(client, order_type)
+    order = await marketplace.post_order(client, order_type)
 
-    market.clock.now += window - SECOND
+    marketplace.clock.now += window - SECOND
     assert get_error(await operator.submit_bid(order)) == (200, None)
-    market.clock.now += SECOND
+    marketplace.clock.now += SECOND
     assert get_error(await operator.submit_bid(order, 2_000_000)) == (409, "bidding_ended")
 
 
@@ -91,30 +91,30 @@ async def test_bid_is_editable_until_the_window_ends_without_the_worker(
     [("urgent", 29.99, 200), ("urgent", 30.01, 404), ("monthly", 300, 200)],
 )
 async def test_urgent_takes_bids_within_30_km_and_monthly_nationwide(
-    market, client, order_type, distance_km, expected_status
+    marketplace, client, order_type, distance_km, expected_status
 ):
-    operator = await market.create_operator(distance_km=distance_km)
+    operator = await marketplace.create_operator(distance_km=distance_km)
 
-    response = await operator.submit_bid(await market.post_order(client, order_type))
+    response = await operator.submit_bid(await marketplace.post_order(client, order_type))
 
     assert response.status_code == expected_status
 
 
-async def test_monthly_bid_needs_a_yard(market, client):
-    user = await market.create_client()
+async def test_monthly_bid_needs_a_yard(marketplace, client):
+    user = await marketplace.create_client()
 
-    response = await user.submit_bid(await market.post_order(client, "monthly"))
+    response = await user.submit_bid(await marketplace.post_order(client, "monthly"))
 
     assert get_error(response) == (403, "yard_required")
 
 
-async def test_poster_cannot_bid_on_their_own_order(market, operator):
-    response = await operator.submit_bid(await market.post_order(operator, "urgent"))
+async def test_poster_cannot_bid_on_their_own_order(marketplace, operator):
+    response = await operator.submit_bid(await marketplace.post_order(operator, "urgent"))
 
     assert get_error(response) == (403, "own_order")
 
 
-async def test_general_order_takes_no_bid(market, client, operator):
-    response = await operator.submit_bid(await market.post_order(client))
+async def test_general_order_takes_no_bid(marketplace, client, operator):
+    response = await operator.submit_bid(await marketplace.post_order(client))
 
     assert get_error(response) == (409, "invalid_order_state")

@@ -18,9 +18,9 @@ async def create_block(pair):
 
 @pytest.mark.parametrize("order_type", ["general", "monthly"])
 async def test_order_is_hidden_from_the_list_and_the_direct_link(
-    market, client, operator, pair, order_type
+    marketplace, client, operator, pair, order_type
 ):
-    order = await market.post_order(client, order_type)
+    order = await marketplace.post_order(client, order_type)
 
     await create_block(pair)
 
@@ -28,8 +28,11 @@ async def test_order_is_hidden_from_the_list_and_the_direct_link(
     assert get_error(await operator.get_order(order)) == ORDER_NOT_FOUND
 
 
-async def test_accept_and_bid_are_refused(market, client, operator, pair):
-    general, urgent = await market.post_order(client), await market.post_order(client, "urgent")
+async def test_accept_and_bid_are_refused(marketplace, client, operator, pair):
+    general, urgent = (
+        await marketplace.post_order(client),
+        await marketplace.post_order(client, "urgent"),
+    )
 
     await create_block(pair)
 
@@ -37,17 +40,17 @@ async def test_accept_and_bid_are_refused(market, client, operator, pair):
     assert get_error(await operator.submit_bid(urgent)) == ORDER_NOT_FOUND
 
 
-async def test_new_order_is_not_pushed(market, client, operator, pair):
+async def test_new_order_is_not_pushed(marketplace, client, operator, pair):
     await create_block(pair)
 
-    await market.post_order(client)
+    await marketplace.post_order(client)
 
-    assert await market.get_pushes(operator) == []
+    assert await marketplace.get_pushes(operator) == []
 
 
-async def test_bid_is_hidden_on_both_sides(market, client, operator, pair):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_bid_is_hidden_on_both_sides(marketplace, client, operator, pair):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
 
     await create_block(pair)
 
@@ -56,10 +59,10 @@ async def test_bid_is_hidden_on_both_sides(market, client, operator, pair):
     assert get_error(await operator.get_order(order)) == ORDER_NOT_FOUND
 
 
-async def test_only_the_bids_between_the_pair_are_withdrawn(market, client, operator, pair):
-    other_order = await market.post_order(await market.create_client(), "urgent")
-    await market.place_bid(operator, other_order)
-    bid = await market.place_bid(operator, await market.post_order(client, "urgent"))
+async def test_only_the_bids_between_the_pair_are_withdrawn(marketplace, client, operator, pair):
+    other_order = await marketplace.post_order(await marketplace.create_client(), "urgent")
+    await marketplace.place_bid(operator, other_order)
+    bid = await marketplace.place_bid(operator, await marketplace.post_order(client, "urgent"))
 
     await create_block(pair)
 
@@ -67,10 +70,10 @@ async def test_only_the_bids_between_the_pair_are_withdrawn(market, client, oper
     assert (await operator.load_order(other_order))["ownBid"]["state"] == "active"
 
 
-async def test_lost_bid_is_hidden_from_the_client(market, client, operator, pair):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
-    winning_bid = await market.place_bid(await market.create_operator(), order)
+async def test_lost_bid_is_hidden_from_the_client(marketplace, client, operator, pair):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
+    winning_bid = await marketplace.place_bid(await marketplace.create_operator(), order)
     await client.choose_bid(winning_bid)
 
     await create_block(pair)
@@ -78,9 +81,9 @@ async def test_lost_bid_is_hidden_from_the_client(market, client, operator, pair
     assert get_ids(await client.load_bids(order)) == [winning_bid["id"]]
 
 
-async def test_bid_notification_leaves_the_inbox(market, client, operator, pair):
-    await market.place_bid(operator, await market.post_order(client, "urgent"))
-    assert await market.count_pushes(client, "bid_received") == 1
+async def test_bid_notification_leaves_the_inbox(marketplace, client, operator, pair):
+    await marketplace.place_bid(operator, await marketplace.post_order(client, "urgent"))
+    assert await marketplace.count_pushes(client, "bid_received") == 1
 
     await create_block(pair)
 
@@ -88,8 +91,8 @@ async def test_bid_notification_leaves_the_inbox(market, client, operator, pair)
     assert await client.load_json("/notifications/unread-count") == {"count": 0}
 
 
-async def test_assigned_job_stays_visible_to_both(market, client, operator, pair):
-    job = await market.create_job(client, operator)
+async def test_assigned_job_stays_visible_to_both(marketplace, client, operator, pair):
+    job = await marketplace.create_job(client, operator)
 
     await create_block(pair)
 
@@ -97,26 +100,26 @@ async def test_assigned_job_stays_visible_to_both(market, client, operator, pair
 
 
 async def test_blocker_cancels_without_a_strike_and_the_other_party_is_told(
-    market, client, operator, pair
+    marketplace, client, operator, pair
 ):
-    job = await market.create_job(client, operator)
+    job = await marketplace.create_job(client, operator)
     await create_block(pair)
     blocker, blocked = pair
 
     await blocker.cancel_order(job)
 
-    assert await market.get_strike_kinds(blocker) == []
-    assert await market.count_pushes(blocked, "order_cancelled") == 1
+    assert await marketplace.get_strike_kinds(blocker) == []
+    assert await marketplace.count_pushes(blocked, "order_cancelled") == 1
 
 
-async def test_blocked_party_takes_the_usual_strike(market, client, operator, pair):
-    job = await market.create_job(client, operator)
+async def test_blocked_party_takes_the_usual_strike(marketplace, client, operator, pair):
+    job = await marketplace.create_job(client, operator)
     await create_block(pair)
     _, blocked = pair
 
     await blocked.cancel_order(job)
 
-    assert await market.get_strike_kinds(blocked) == ["cancel"]
+    assert await marketplace.get_strike_kinds(blocked) == ["cancel"]
 
 
 async def test_blocked_user_cannot_read_the_blockers_profile(client, operator):
@@ -148,9 +151,9 @@ async def test_user_cannot_block_themselves(client):
     assert get_invalid_fields(await client.block_user(client)) == {"blockedId": "not_allowed"}
 
 
-async def test_unblocking_shows_the_orders_and_reopens_the_thread(market, client, operator):
-    await market.create_job(client, operator)
-    order = await market.post_order(client)
+async def test_unblocking_shows_the_orders_and_reopens_the_thread(marketplace, client, operator):
+    await marketplace.create_job(client, operator)
+    order = await marketplace.post_order(client)
     block = await create_block((client, operator))
 
     await client.delete(f"/blocks/{block['id']}")
@@ -159,8 +162,8 @@ async def test_unblocking_shows_the_orders_and_reopens_the_thread(market, client
     assert [thread["isClosed"] for thread in await operator.load_items("/threads")] == [False]
 
 
-async def test_thread_stays_closed_while_the_other_block_exists(market, client, operator):
-    await market.create_job(client, operator)
+async def test_thread_stays_closed_while_the_other_block_exists(marketplace, client, operator):
+    await marketplace.create_job(client, operator)
     block = await create_block((client, operator))
     await operator.block_user(client)
 

@@ -10,8 +10,8 @@ from tests.support.times import SECOND
 
 
 @pytest.fixture
-async def job(market, client, operator):
-    return await market.create_job(client, operator)
+async def job(marketplace, client, operator):
+    return await marketplace.create_job(client, operator)
 
 
 @pytest.fixture
@@ -123,70 +123,72 @@ async def test_reading_past_the_last_message_does_not_cover_later_ones(
     assert await operator.load_json("/threads/unread-count") == {"count": 0}
 
 
-async def test_recipient_outside_the_room_is_pushed_at_once(market, sockets, operator, job, sender):
+async def test_recipient_outside_the_room_is_pushed_at_once(
+    marketplace, sockets, operator, job, sender
+):
     await sockets.connect_user(operator)
 
     await sender.send_message(job, "도착하셨나요?")
 
-    [push] = await market.get_pushes(operator, "chat_message")
+    [push] = await marketplace.get_pushes(operator, "chat_message")
     assert (push.title, push.body) == ("김소장", "도착하셨나요?")
     assert push.data["threadId"] == job["threadId"]
 
 
 async def test_recipient_in_another_room_is_pushed_at_once(
-    market, sockets, client, operator, job, sender
+    marketplace, sockets, client, operator, job, sender
 ):
-    await sockets.connect_to_thread(operator, await market.create_job(client, operator))
+    await sockets.connect_to_thread(operator, await marketplace.create_job(client, operator))
 
     await sender.send_message(job)
 
-    assert await market.count_pushes(operator, "chat_message") == 1
+    assert await marketplace.count_pushes(operator, "chat_message") == 1
 
 
 @pytest.mark.usefixtures("recipient")
 async def test_recipient_who_reconnected_without_joining_is_pushed_at_once(
-    market, sockets, operator, job, sender
+    marketplace, sockets, operator, job, sender
 ):
     await sockets.connect_user(operator)
 
     await sender.send_message(job)
 
-    assert await market.count_pushes(operator, "chat_message") == 1
+    assert await marketplace.count_pushes(operator, "chat_message") == 1
 
 
 async def test_recipient_who_left_the_room_is_pushed_at_once(
-    market, operator, job, sender, recipient
+    marketplace, operator, job, sender, recipient
 ):
     await recipient.call_event("leave", {"threadId": job["threadId"]})
 
     await sender.send_message(job)
 
-    assert await market.count_pushes(operator, "chat_message") == 1
+    assert await marketplace.count_pushes(operator, "chat_message") == 1
     assert await recipient.collect_payloads("message:new") == []
 
 
 async def test_recipient_who_reads_in_the_room_is_not_pushed(
-    market, operator, job, sender, recipient
+    marketplace, operator, job, sender, recipient
 ):
     await sender.send_message(job)
-    assert await market.count_pushes(operator, "chat_message") == 0
+    assert await marketplace.count_pushes(operator, "chat_message") == 0
     await recipient.mark_read(job, 1)
 
-    await market.advance_by(60 * SECOND)
+    await marketplace.advance_by(60 * SECOND)
 
-    assert await market.count_pushes(operator, "chat_message") == 0
+    assert await marketplace.count_pushes(operator, "chat_message") == 0
 
 
 @pytest.mark.usefixtures("recipient")
 @pytest.mark.parametrize(("elapsed", "expected_count"), [(29 * SECOND, 0), (30 * SECOND, 1)])
 async def test_recipient_in_the_room_is_pushed_if_unread_after_30_seconds(
-    market, operator, job, sender, elapsed, expected_count
+    marketplace, operator, job, sender, elapsed, expected_count
 ):
     await sender.send_message(job)
 
-    await market.advance_by(elapsed)
+    await marketplace.advance_by(elapsed)
 
-    assert await market.count_pushes(operator, "chat_message") == expected_count
+    assert await marketplace.count_pushes(operator, "chat_message") == expected_count
 
 
 async def test_block_emits_thread_closed_outside_the_room_too(sockets, client, operator, job):
@@ -197,12 +199,12 @@ async def test_block_emits_thread_closed_outside_the_room_too(sockets, client, o
     assert await socket.collect_payloads("thread:closed") == [{"threadId": job["threadId"]}]
 
 
-async def test_unsent_push_is_dropped_after_a_block(market, client, operator, job, sender):
+async def test_unsent_push_is_dropped_after_a_block(marketplace, client, operator, job, sender):
     await sender.send_message(job)
 
     await operator.block_user(client, job)
 
-    assert await market.count_pushes(operator, "chat_message") == 0
+    assert await marketplace.count_pushes(operator, "chat_message") == 0
 
 
 async def test_message_can_be_sent_again_after_unblocking(client, operator, job, sender):

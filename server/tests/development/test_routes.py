@@ -19,7 +19,7 @@ def development_app(database_url):
 
 
 @pytest.fixture
-async def development_client(market, development_app):
+async def development_client(marketplace, development_app):
     transport = httpx2.ASGITransport(development_app)
     async with httpx2.AsyncClient(transport=transport, base_url="http://hansap") as http_client:
         yield http_client
@@ -64,11 +64,13 @@ async def test_message_route_shows_the_code_that_signs_in(development_client, ch
     assert (await development_client.post("/auth/sessions", json=body)).status_code == 200
 
 
-async def test_clock_route_runs_the_due_jobs_and_delivers_their_pushes(market, development_client):
+async def test_clock_route_runs_the_due_jobs_and_delivers_their_pushes(
+    marketplace, development_client
+):
     client = await sign_in_without_code(development_client)
     await client.put("/device-tokens", {"token": "device", "platform": "ios"})
-    market.clock.now = await advance_clock(development_client, 0 * DAY)
-    order = await market.post_order(client, workDate=market.get_date(2))
+    marketplace.clock.now = await advance_clock(development_client, 0 * DAY)
+    order = await marketplace.post_order(client, workDate=marketplace.get_date(2))
 
     await advance_clock(development_client, 3 * DAY)
 

@@ -58,10 +58,10 @@ async def test_installation_migrates_serves_and_pushes(run_python, tmp_path):
             cluster.add_worker([*ISOLATED_PYTHON, "-m", "hansap.worker"])
             await cluster.start()
 
-            async with open_cluster_marketplace(cluster, api) as market:
-                operator = await market.create_operator()
-                await market.post_order(await market.create_client())
-                await market.wait_until_outbox_is_empty()
+            async with open_cluster_marketplace(cluster, api) as marketplace:
+                operator = await marketplace.create_operator()
+                await marketplace.post_order(await marketplace.create_client())
+                await marketplace.wait_until_outbox_is_empty()
 
             [push] = list_pushes(cluster, operator, "new_order")
             assert push["title"] == "새 일반 오더 · 400,000원"

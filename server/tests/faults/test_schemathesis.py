@@ -27,21 +27,21 @@ FINAL_OPERATIONS = "^(signOut|deleteOwnAccount)$"
 
 
 @pytest.fixture(scope="module")
-async def market(tmp_path_factory):
+async def marketplace(tmp_path_factory):
     async with open_test_cluster("schemathesis", tmp_path_factory.mktemp("cluster")) as cluster:
         api = cluster.add_api()
         await cluster.start()
-        async with open_cluster_marketplace(cluster, api) as market:
-            yield market
+        async with open_cluster_marketplace(cluster, api) as marketplace:
+            yield marketplace
 
 
-async def run_schemathesis(market, directory, caller, *options, fixed_values=None):
+async def run_schemathesis(marketplace, directory, caller, *options, fixed_values=None):
     """`fixed_values` replace generated ids and addresses, which no request would get past."""
     lines = [f'"{name}" = {json.dumps(value)}' for name, value in (fixed_values or {}).items()]
     (directory / "schemathesis.toml").write_text("\n".join(["[parameters]", *lines]))
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", "schemathesis.cli", "--no-color", "run", OPENAPI_PATH),
-        *("--url", str(market.http_client.base_url)),
+        *("--url", str(marketplace.http_client.base_url)),
         *("--header", f"Authorization: Bearer {caller.token}"),
         *("--checks", ",".join(CHECKS), "--seed", str(SEED), "--generation-database", "none"),
         *("--max-examples", "15", "--suppress-health-check", "all", "--request-timeout", "30"),
@@ -54,16 +54,16 @@ async def run_schemathesis(market, directory, caller, *options, fixed_values=Non
     assert process.returncode == 0, output
 
 
-async def create_started_job(market, client, operator):
-    job = await market.create_job(client, operator, "monthly")
-    await market.send_message(client, job)
-    await market.move_order_back(job, (DAYS_AHEAD + 1) * DAY)
+async def create_started_job(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, "monthly")
+    await marketplace.send_message(client, job)
+    await marketplace.move_order_back(job, (DAYS_AHEAD + 1) * DAY)
     return await client.load_order(job)
 
 
-async def test_every_operation_for_a_jobs_operator(market, tmp_path):
-    client, operator = await market.create_client(), await market.create_operator()
-    job = await create_started_job(market, client, operator)
+async def test_every_operation_for_a_jobs_operator(marketplace, tmp_path):
+    client, operator = await marketplace.create_client(), await marketplace.create_operator()
+    job = await create_started_job(marketplace, client, operator)
     fixed_values = {
         "path.orderId": job["id"],
         "path.threadId": job["threadId"],
@@ -72,7 +72,7 @@ async def test_every_operation_for_a_jobs_operator(market, tmp_path):
     }
 
     await run_schemathesis(
-        *(market, tmp_path, operator, "--phases", "coverage,fuzzing"),
+        *(marketplace, tmp_path, operator, "--phases", "coverage,fuzzing"),
         *("--exclude-operation-id-regex", FINAL_OPERATIONS),
         fixed_values=fixed_values,
     )
@@ -80,13 +80,13 @@ async def test_every_operation_for_a_jobs_operator(market, tmp_path):
     assert (await operator.get("/me")).status_code == 200
 
 
-async def test_order_operations_for_an_open_orders_poster(market, tmp_path):
-    client, operator = await market.create_client(), await market.create_operator()
-    order = await market.post_order(client, "monthly")
-    await market.place_bid(operator, order)
+async def test_order_operations_for_an_open_orders_poster(marketplace, tmp_path):
+    client, operator = await marketplace.create_client(), await marketplace.create_operator()
+    order = await marketplace.post_order(client, "monthly")
+    await marketplace.place_bid(operator, order)
 
     await run_schemathesis(
-        *(market, tmp_path, client, "--phases", "fuzzing"),
+        *(marketplace, tmp_path, client, "--phases", "fuzzing"),
         *("--include-path-regex", "^/orders/[{]", "--exclude-operation-id", "cancelOrder"),
         fixed_values={"path.orderId": order["id"]},
     )
@@ -94,12 +94,15 @@ async def test_order_operations_for_an_open_orders_poster(market, tmp_path):
     assert await client.load_state(order) == "bidding"
 
 
-async def test_posting_with_a_known_address_and_a_valid_date(market, tmp_path):
-    client = await market.create_client()
-    fixed_values = {"body.siteAddress": SITE_ADDRESS, "body.workDate": market.get_date(DAYS_AHEAD)}
+async def test_posting_with_a_known_address_and_a_valid_date(marketplace, tmp_path):
+    client = await marketplace.create_client()
+    fixed_values = {
+        "body.siteAddress": SITE_ADDRESS,
+        "body.workDate": marketplace.get_date(DAYS_AHEAD),
+    }
 
     await run_schemathesis(
-        *(market, tmp_path, client, "--phases", "fuzzing", "--mode", "positive"),
+        *(marketplace, tmp_path, client, "--phases", "fuzzing", "--mode", "positive"),
         *("--include-operation-id", "postOrder", "--max-examples", "300"),
         fixed_values=fixed_values,
     )
@@ -107,11 +110,11 @@ async def test_posting_with_a_known_address_and_a_valid_date(market, tmp_path):
     assert await client.load_items("/me/orders") != []
 
 
-async def test_operations_that_end_the_session(market, tmp_path):
-    client = await market.create_client()
+async def test_operations_that_end_the_session(marketplace, tmp_path):
+    client = await marketplace.create_client()
 
     await run_schemathesis(
-        *(market, tmp_path, client, "--phases", "coverage,fuzzing"),
+        *(marketplace, tmp_path, client, "--phases", "coverage,fuzzing"),
         *("--include-operation-id-regex", FINAL_OPERATIONS),
     )
 

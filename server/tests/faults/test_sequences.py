@@ -56,29 +56,29 @@ class MarketplaceMachine(RuleBasedStateMachine):
     orders = Bundle("orders")
     orders_with_own_bid = Bundle("orders_with_own_bid")
 
-    def __init__(self, market, event_loop, outcomes):
+    def __init__(self, marketplace, event_loop, outcomes):
         super().__init__()
-        self.market, self.event_loop, self.outcomes = market, event_loop, outcomes
+        self.marketplace, self.event_loop, self.outcomes = marketplace, event_loop, outcomes
         self.operator_ids_by_order = defaultdict(set)
         self.taken_orders = set()
         self.monthly_action_counts = Counter()
         self.block_count = 0
-        self.run_coroutine(delete_all_rows(market.runtime))
-        market.clock.now = START_TIME
-        self.users = self.run_coroutine(market.create_operators(USER_COUNT))
+        self.run_coroutine(delete_all_rows(marketplace.runtime))
+        marketplace.clock.now = START_TIME
+        self.users = self.run_coroutine(marketplace.create_operators(USER_COUNT))
 
     def run_coroutine(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.event_loop).result()
 
     def select_rows(self, statement):
-        return self.run_coroutine(self.market.execute_sql(statement))
+        return self.run_coroutine(self.marketplace.execute_sql(statement))
 
     def get_user(self, order, offset):
         poster_index = [user.id for user in self.users].index(order["posterId"])
         return self.users[(poster_index + offset) % USER_COUNT]
 
     def get_month(self):
-        return self.market.get_date(0)[:7]
+        return self.marketplace.get_date(0)[:7]
 
     def send_request(self, action_name, request):
         """Return the response's JSON, or None if the action was refused."""
@@ -97,13 +97,13 @@ class MarketplaceMachine(RuleBasedStateMachine):
         """Start with an order of each type, and with users at different distances from the cap."""
         for index, user in enumerate(self.users):
             action_count = ACTION_LIMIT - USER_COUNT + index
-            self.run_coroutine(self.market.set_action_count(user, action_count))
+            self.run_coroutine(self.marketplace.set_action_count(user, action_count))
             self.monthly_action_counts[user.id, self.get_month()] = action_count
         return multiple(*(self.post_order(*pair) for pair in enumerate(ORDER_TYPES)))
 
     @rule(target=orders, user_index=USER_INDEXES, order_type=st.sampled_from(ORDER_TYPES))
     def post_order(self, user_index, order_type):
-        request = self.market.submit_order(self.users[user_index], order_type)
+        request = self.marketplace.submit_order(self.users[user_index], order_type)
         return self.send_request("post", request) or multiple()
 
     @rule(target=orders_with_own_bid, order=orders, offsets=st.lists(USER_OFFSETS, min_size=1))
@@ -144,9 +144,11 @@ class MarketplaceMachine(RuleBasedStateMachine):
     )
     def advance_time(self, duration, is_worker_late):
         # The users' sessions last 90 days.
-        self.market.clock.now = min(self.market.clock.now + duration, START_TIME + 80 * DAY)
+        self.marketplace.clock.now = min(
+            self.marketplace.clock.now + duration, START_TIME + 80 * DAY
+        )
         if not is_worker_late:
-            self.run_coroutine(self.market.advance_to(self.market.clock.now))
+            self.run_coroutine(self.marketplace.advance_to(self.marketplace.clock.now))
 
     @invariant()
     def check_one_operator_per_order(self):
@@ -166,17 +168,17 @@ class MarketplaceMachine(RuleBasedStateMachine):
 
     def teardown(self):
         """Every order closes eventually, and leaves no active bid."""
-        self.run_coroutine(self.market.advance_by(365 * DAY))
+        self.run_coroutine(self.marketplace.advance_by(365 * DAY))
         assert self.select_rows("SELECT id FROM orders WHERE closed_at IS NULL") == []
         assert self.select_rows("SELECT id FROM bids WHERE state = 'active'") == []
 
 
-async def test_invariants_hold_in_every_sequence(market):
+async def test_invariants_hold_in_every_sequence(marketplace):
     event_loop, outcomes = asyncio.get_running_loop(), Counter()
 
     @seed(SEED)
     def create_machine():
-        return MarketplaceMachine(market, event_loop, outcomes)
+        return MarketplaceMachine(marketplace, event_loop, outcomes)
 
     # Hypothesis is synchronous, so it runs in a thread and sends its requests to this loop.
     await asyncio.to_thread(run_state_machine_as_test, create_machine, settings=SETTINGS)

@@ -6,12 +6,12 @@ from tests.support.times import MINUTE
 
 
 @pytest.fixture
-async def entries(market, client, operator):
+async def entries(marketplace, client, operator):
     """The client's inbox after a dispatch and, a minute later, its cancellation."""
-    job = await market.create_job(client, operator)
-    market.clock.now += MINUTE
+    job = await marketplace.create_job(client, operator)
+    marketplace.clock.now += MINUTE
     await operator.cancel_order(job)
-    await drain_outbox(market.runtime)
+    await drain_outbox(marketplace.runtime)
     return await client.load_items("/notifications")
 
 
@@ -57,17 +57,17 @@ async def test_another_user_cannot_mark_an_entry_read(client, operator, entries)
     assert await load_unread_count(client) == 2
 
 
-async def test_silenced_push_still_enters_the_inbox(market, client, operator):
+async def test_silenced_push_still_enters_the_inbox(marketplace, client, operator):
     await client.update_account(notifyOrderUpdates=False)
 
-    await market.create_job(client, operator)
+    await marketplace.create_job(client, operator)
 
-    assert (await market.get_pushes(client), await load_unread_count(client)) == ([], 1)
+    assert (await marketplace.get_pushes(client), await load_unread_count(client)) == ([], 1)
 
 
-async def test_new_orders_and_chat_messages_stay_out_of_the_inbox(market, client, operator):
-    await market.send_message(client, await market.create_job(client, operator))
-    await market.post_order(client)
+async def test_new_orders_and_chat_messages_stay_out_of_the_inbox(marketplace, client, operator):
+    await marketplace.send_message(client, await marketplace.create_job(client, operator))
+    await marketplace.post_order(client)
 
-    assert await market.count_pushes(operator) == 2
+    assert await marketplace.count_pushes(operator) == 2
     assert await operator.load_items("/notifications") == []

@@ -82,14 +82,14 @@ def test_long_message_is_cut_to_120_characters():
 
 
 @pytest.mark.usefixtures("time_zone")
-async def test_push_is_in_the_recipients_language_and_in_korean_time(market, client, operator):
-    english_operator = await market.create_operator(locale=Locale.ENGLISH)
+async def test_push_is_in_the_recipients_language_and_in_korean_time(marketplace, client, operator):
+    english_operator = await marketplace.create_operator(locale=Locale.ENGLISH)
 
-    await market.post_order(client)
+    await marketplace.post_order(client)
 
     [korean], [english] = (
-        await market.get_pushes(operator),
-        await market.get_pushes(english_operator),
+        await marketplace.get_pushes(operator),
+        await marketplace.get_pushes(english_operator),
     )
     assert korean.title == "새 일반 오더 · 400,000원"
     assert korean.body == "3월 9일 오전 7:00 · 용인시 처인구 포곡읍 · 0.3m³"

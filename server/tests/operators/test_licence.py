@@ -13,13 +13,13 @@ from tests.support.responses import get_error, get_json
 ROTATE_CLOCKWISE = 6
 
 
-async def load_stored_jpeg(market):
-    [(jpeg,)] = await market.execute_sql("SELECT jpeg FROM licence_images")
+async def load_stored_jpeg(marketplace):
+    [(jpeg,)] = await marketplace.execute_sql("SELECT jpeg FROM licence_images")
     return jpeg
 
 
-async def load_stored_image(market):
-    return Image.open(io.BytesIO(await load_stored_jpeg(market)))
+async def load_stored_image(marketplace):
+    return Image.open(io.BytesIO(await load_stored_jpeg(marketplace)))
 
 
 def build_camera_exif():
@@ -37,51 +37,53 @@ def encode_oversized_jpeg(width, height):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
-async def test_upload_is_stored_as_a_pending_jpeg(market, operator, image_format):
+async def test_upload_is_stored_as_a_pending_jpeg(marketplace, operator, image_format):
     licence = get_json(await operator.upload_licence(encode_image(image_format)))
 
     assert licence["licenceStatus"] == "pending"
-    assert (await load_stored_image(market)).format == "JPEG"
+    assert (await load_stored_image(marketplace)).format == "JPEG"
 
 
-async def test_new_upload_resets_a_verified_licence_to_pending(market, client, operator):
+async def test_new_upload_resets_a_verified_licence_to_pending(marketplace, client, operator):
     await operator.upload_licence(encode_image())
-    await verify_pending_licence(market)
+    await verify_pending_licence(marketplace)
 
     await operator.upload_licence(encode_image())
 
     assert (await operator.load_json("/me/licence"))["licenceStatus"] == "pending"
     assert (await client.load_profile(operator))["isLicenceVerified"] is False
-    assert await market.count_rows("licence_images") == 1
+    assert await marketplace.count_rows("licence_images") == 1
 
 
 @pytest.mark.parametrize("status", ["none", "pending", "verified", "rejected"])
-async def test_badge_shows_only_for_a_verified_licence(market, client, operator, status):
-    await market.execute_sql("UPDATE operator_profiles SET licence_status = :status", status=status)
+async def test_badge_shows_only_for_a_verified_licence(marketplace, client, operator, status):
+    await marketplace.execute_sql(
+        "UPDATE operator_profiles SET licence_status = :status", status=status
+    )
 
     assert (await client.load_profile(operator))["isLicenceVerified"] is (status == "verified")
 
 
-async def test_metadata_is_removed(market, operator):
+async def test_metadata_is_removed(marketplace, operator):
     upload = encode_image(exif=build_camera_exif(), comment="SecretComment", xmp=b"<SecretXmp/>")
 
     await operator.upload_licence(upload)
 
-    jpeg = await load_stored_jpeg(market)
-    assert dict((await load_stored_image(market)).getexif()) == {}
+    jpeg = await load_stored_jpeg(marketplace)
+    assert dict((await load_stored_image(marketplace)).getexif()) == {}
     assert [text for text in (b"CameraMaker", b"Secret") if text in jpeg] == []
 
 
-async def test_photo_is_stored_upright(market, operator):
+async def test_photo_is_stored_upright(marketplace, operator):
     await operator.upload_licence(encode_image(size=(64, 48), exif=build_camera_exif()))
 
-    assert (await load_stored_image(market)).size == (48, 64)
+    assert (await load_stored_image(marketplace)).size == (48, 64)
 
 
-async def test_50_megapixel_photo_is_scaled_down(market, operator):
+async def test_50_megapixel_photo_is_scaled_down(marketplace, operator):
     await operator.upload_licence(encode_image(size=(8160, 6120), mode="L"))
 
-    assert (await load_stored_image(market)).size == (2000, 1500)
+    assert (await load_stored_image(marketplace)).size == (2000, 1500)
 
 
 @pytest.mark.parametrize(
@@ -145,9 +147,9 @@ async def test_decompression_bomb_is_refused_without_a_warning(operator, build_b
     assert caught_warnings == []
 
 
-async def test_refused_upload_keeps_the_verified_licence(market, operator):
+async def test_refused_upload_keeps_the_verified_licence(marketplace, operator):
     await operator.upload_licence(encode_image())
-    await verify_pending_licence(market)
+    await verify_pending_licence(marketplace)
 
     await operator.upload_licence(b"not an image")
 

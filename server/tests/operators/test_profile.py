@@ -16,8 +16,8 @@ async def test_yard_is_geocoded(client):
     assert (profile["yardLat"], profile["yardLng"]) == (location["lat"], location["lng"])
 
 
-async def test_moving_the_yard_changes_the_nearby_list(market, client, operator):
-    await market.post_order(client)
+async def test_moving_the_yard_changes_the_nearby_list(marketplace, client, operator):
+    await marketplace.post_order(client)
 
     await save_profile(operator, "부산광역시 해운대구 우동 1408")
 

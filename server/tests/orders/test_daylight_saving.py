@@ -11,15 +11,15 @@ pytestmark = pytest.mark.usefixtures("time_zone")
 BEFORE_OFFSET_CHANGE = {"workDate": "2027-03-14", "startTime": "18:00"}
 
 
-async def test_rating_window_is_14_full_days(market, client, operator):
-    job = await market.create_completed_job(client, operator, **BEFORE_OFFSET_CHANGE)
-    market.clock.now += 14 * DAY - SECOND
+async def test_rating_window_is_14_full_days(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator, **BEFORE_OFFSET_CHANGE)
+    marketplace.clock.now += 14 * DAY - SECOND
 
     assert get_error(await client.rate_order(job)) == (200, None)
 
 
-async def test_first_work_day_is_9_full_hours(market, client, operator):
-    job = await market.create_job(client, operator, **BEFORE_OFFSET_CHANGE)
-    market.clock.now = get_start(job) + 9 * HOUR - SECOND
+async def test_first_work_day_is_9_full_hours(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, **BEFORE_OFFSET_CHANGE)
+    marketplace.clock.now = get_start(job) + 9 * HOUR - SECOND
 
     assert get_error(await client.cancel_order(job)) == (200, None)

@@ -9,21 +9,21 @@ ORDER_NOT_FOUND = (404, "order_not_found")
 
 
 @pytest.fixture
-async def client(market):
+async def client(marketplace):
     """Also an operator in range, so that only the handover rules keep them from taking it."""
-    client = await market.create_operator("김소장")
+    client = await marketplace.create_operator("김소장")
     await client.update_account(activeRole="client")
     return client
 
 
 @pytest.fixture
-async def colleague(market):
-    return await market.create_operator("박동료")
+async def colleague(marketplace):
+    return await marketplace.create_operator("박동료")
 
 
 @pytest.fixture
-async def job(market, client, operator):
-    return await market.create_job(client, operator, accessNote="파란 대문")
+async def job(marketplace, client, operator):
+    return await marketplace.create_job(client, operator, accessNote="파란 대문")
 
 
 @pytest.fixture
@@ -49,8 +49,8 @@ async def test_handover_of_a_general_job_needs_a_price(operator, job):
     assert get_invalid_fields(response) == {"priceKrw": "missing"}
 
 
-async def test_handover_of_a_monthly_job_takes_bids(market, client, operator):
-    job = await market.create_job(client, operator, "monthly")
+async def test_handover_of_a_monthly_job_takes_bids(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, "monthly")
 
     handover = get_json(await operator.hand_over_job(job, priceKrw=None), 201)
 
@@ -61,8 +61,8 @@ async def test_client_cannot_hand_over(client, job):
     assert get_error(await client.hand_over_job(job)) == (403, "action_forbidden")
 
 
-async def test_job_in_progress_cannot_be_handed_over(market, operator, job):
-    market.clock.now = get_start(job)
+async def test_job_in_progress_cannot_be_handed_over(marketplace, operator, job):
+    marketplace.clock.now = get_start(job)
 
     assert get_error(await operator.hand_over_job(job)) == (409, "invalid_order_state")
 
@@ -77,31 +77,31 @@ async def test_handover_cannot_be_handed_on(colleague, taken_handover):
     assert get_error(await colleague.hand_over_job(taken_handover)) == HANDOVER_UNAVAILABLE
 
 
-async def test_original_client_is_not_offered_the_handover(market, client, handover):
+async def test_original_client_is_not_offered_the_handover(marketplace, client, handover):
     assert await client.load_items("/orders/nearby") == []
-    assert await market.count_pushes(client, "new_order") == 0
+    assert await marketplace.count_pushes(client, "new_order") == 0
     assert get_error(await client.accept_order(handover)) == ORDER_NOT_FOUND
 
 
 @pytest.mark.parametrize("is_client_the_blocker", [True, False])
 async def test_user_in_a_block_with_the_client_is_not_offered_the_handover(
-    market, client, colleague, handover, is_client_the_blocker
+    marketplace, client, colleague, handover, is_client_the_blocker
 ):
     blocker, blocked = (client, colleague) if is_client_the_blocker else (colleague, client)
 
     await blocker.block_user(blocked)
 
     assert await colleague.load_items("/orders/nearby") == []
-    assert await market.get_pushes(colleague) == []
+    assert await marketplace.get_pushes(colleague) == []
     assert get_error(await colleague.accept_order(handover)) == ORDER_NOT_FOUND
 
 
 async def test_block_by_the_client_withdraws_a_bid_on_the_handover(
-    market, client, operator, colleague
+    marketplace, client, operator, colleague
 ):
-    job = await market.create_job(client, operator, "monthly")
+    job = await marketplace.create_job(client, operator, "monthly")
     handover = get_json(await operator.hand_over_job(job, priceKrw=None), 201)
-    bid = await market.place_bid(colleague, handover)
+    bid = await marketplace.place_bid(colleague, handover)
 
     await client.block_user(colleague)
 
@@ -112,15 +112,15 @@ async def test_client_is_not_told_of_a_handover_that_nobody_has_taken(client, jo
     assert (await client.load_order(job))["handover"] is None
 
 
-async def test_client_is_told_who_is_coming(market, client, colleague, job, taken_handover):
-    [push] = await market.get_pushes(client, "handover_taken")
+async def test_client_is_told_who_is_coming(marketplace, client, colleague, job, taken_handover):
+    [push] = await marketplace.get_pushes(client, "handover_taken")
 
     assert ("박동료" in push.body, push.data["orderId"]) == (True, job["id"])
     assert (await client.load_order(job))["handover"]["colleague"]["id"] == colleague.id
 
 
-async def test_client_never_sees_the_handover_price(market, client, job, taken_handover):
-    pushes = await market.get_pushes(client)
+async def test_client_never_sees_the_handover_price(marketplace, client, job, taken_handover):
+    pushes = await marketplace.get_pushes(client)
     paths = (f"/orders/{job['id']}", "/me/orders", "/notifications", "/threads")
 
     text = str([pushes, [await client.load_json(path) for path in paths]])
@@ -134,39 +134,41 @@ async def test_colleague_cannot_read_the_original_order(colleague, job, taken_ha
 
 
 async def test_first_operator_stays_responsible_to_the_client(
-    market, client, operator, colleague, job, taken_handover
+    marketplace, client, operator, colleague, job, taken_handover
 ):
-    await market.advance_to(get_start(job))
+    await marketplace.advance_to(get_start(job))
     await client.report_no_show(job)
 
-    await market.advance_by(24 * HOUR)
+    await marketplace.advance_by(24 * HOUR)
 
-    assert await market.get_strike_kinds(operator) == ["no_show"]
-    assert await market.get_strike_kinds(colleague) == []
+    assert await marketplace.get_strike_kinds(operator) == ["no_show"]
+    assert await marketplace.get_strike_kinds(colleague) == []
 
 
 async def test_completing_the_job_completes_the_handover(
-    market, client, colleague, job, taken_handover
+    marketplace, client, colleague, job, taken_handover
 ):
-    market.clock.now = get_start(job)
+    marketplace.clock.now = get_start(job)
 
     await client.complete_order(job)
 
     assert await colleague.load_state(taken_handover) == "completed"
 
 
-async def test_completing_the_job_expires_an_untaken_handover(market, client, job, handover):
-    market.clock.now = get_start(job)
+async def test_completing_the_job_expires_an_untaken_handover(marketplace, client, job, handover):
+    marketplace.clock.now = get_start(job)
 
     await client.complete_order(job)
 
-    rows = await market.execute_sql("SELECT state FROM orders WHERE id = :id", id=handover["id"])
+    rows = await marketplace.execute_sql(
+        "SELECT state FROM orders WHERE id = :id", id=handover["id"]
+    )
     assert rows == [("expired",)]
 
 
 @pytest.mark.usefixtures("taken_handover")
-async def test_job_days_go_to_the_colleague(market, client, operator, colleague):
-    await market.advance_by(3 * DAY)
+async def test_job_days_go_to_the_colleague(marketplace, client, operator, colleague):
+    await marketplace.advance_by(3 * DAY)
 
     histories = [await user.load_json("/me/work-history") for user in (client, operator, colleague)]
 
@@ -174,65 +176,65 @@ async def test_job_days_go_to_the_colleague(market, client, operator, colleague)
 
 
 async def test_first_operator_keeps_the_job_when_the_handover_expires(
-    market, client, operator, job, handover
+    marketplace, client, operator, job, handover
 ):
-    await market.advance_to(get_start(job))
+    await marketplace.advance_to(get_start(job))
 
     assert await operator.load_state(handover) == "expired"
     assert await operator.load_state(job) == "in_progress"
-    assert await market.count_pushes(operator, "handover_ended") == 1
-    assert await market.count_pushes(client, "colleague_withdrawn") == 0
+    assert await marketplace.count_pushes(operator, "handover_ended") == 1
+    assert await marketplace.count_pushes(client, "colleague_withdrawn") == 0
 
 
 async def test_colleagues_cancel_is_announced_to_the_first_operator_and_the_client(
-    market, client, operator, colleague, job, taken_handover
+    marketplace, client, operator, colleague, job, taken_handover
 ):
     await colleague.cancel_order(taken_handover)
 
-    assert await market.count_pushes(operator, "handover_ended") == 1
-    assert await market.count_pushes(client, "colleague_withdrawn") == 1
+    assert await marketplace.count_pushes(operator, "handover_ended") == 1
+    assert await marketplace.count_pushes(client, "colleague_withdrawn") == 1
     original = await client.load_order(job)
     assert (original["state"], original["handover"]) == ("assigned", None)
 
 
 async def test_job_days_return_to_the_first_operator_when_the_colleague_cancels(
-    market, operator, colleague, taken_handover
+    marketplace, operator, colleague, taken_handover
 ):
     await colleague.cancel_order(taken_handover)
 
-    await market.advance_by(3 * DAY)
+    await marketplace.advance_by(3 * DAY)
 
     assert (await operator.load_json("/me/work-history"))["totalJobDays"] == 1
 
 
 async def test_cancelling_the_job_cancels_the_handover(
-    market, client, colleague, job, taken_handover
+    marketplace, client, colleague, job, taken_handover
 ):
     await client.cancel_order(job)
 
     assert await colleague.load_state(taken_handover) == "cancelled"
-    assert await market.count_pushes(colleague, "order_cancelled") == 1
+    assert await marketplace.count_pushes(colleague, "order_cancelled") == 1
 
 
 @pytest.mark.usefixtures("taken_handover")
-async def test_cascade_adds_no_strike(market, operator, job):
+async def test_cascade_adds_no_strike(marketplace, operator, job):
     await operator.cancel_order(job)
 
-    assert await market.get_strike_kinds(operator) == ["cancel"]
-    assert await market.count_rows("strikes") == 1
+    assert await marketplace.get_strike_kinds(operator) == ["cancel"]
+    assert await marketplace.count_rows("strikes") == 1
 
 
 async def test_upheld_no_show_of_the_colleague_leaves_the_job_with_the_first_operator(
-    market, operator, colleague, job, taken_handover
+    marketplace, operator, colleague, job, taken_handover
 ):
-    await market.advance_to(get_start(job))
+    await marketplace.advance_to(get_start(job))
     await operator.report_no_show(taken_handover)
     await colleague.dispute_no_show(taken_handover)
 
-    await decide_dispute(market, taken_handover, "upheld")
-    await market.advance_by(HOUR)
+    await decide_dispute(marketplace, taken_handover, "upheld")
+    await marketplace.advance_by(HOUR)
 
-    assert await market.get_strike_kinds(colleague) == ["no_show"]
+    assert await marketplace.get_strike_kinds(colleague) == ["no_show"]
     assert await operator.load_state(job) == "in_progress"
 
 
@@ -252,42 +254,46 @@ async def test_handover_is_listed_as_linked(operator, handover):
 
 
 @pytest.mark.usefixtures("taken_handover")
-async def test_handed_over_job_causes_no_overlap_warning(market, client, operator):
-    order = await market.post_order(client)
+async def test_handed_over_job_causes_no_overlap_warning(marketplace, client, operator):
+    order = await marketplace.post_order(client)
 
     assert "overlapping_job" not in (await operator.load_order(order))["warnings"]
 
 
 @pytest.mark.usefixtures("taken_handover")
 async def test_each_party_of_a_handover_gets_one_work_reminder(
-    market, client, operator, colleague, job
+    marketplace, client, operator, colleague, job
 ):
-    await market.advance_to(get_start(job) - HOUR)
+    await marketplace.advance_to(get_start(job) - HOUR)
 
     parties = (client, operator, colleague)
-    assert [await market.count_pushes(party, "work_reminder") for party in parties] == [1, 1, 1]
+    assert [await marketplace.count_pushes(party, "work_reminder") for party in parties] == [
+        1,
+        1,
+        1,
+    ]
 
 
 async def test_client_is_told_when_a_handover_ends_before_the_last_day(
-    market, client, operator, colleague
+    marketplace, client, operator, colleague
 ):
-    job = await market.create_job(client, operator, "monthly")
+    job = await marketplace.create_job(client, operator, "monthly")
     handover = get_json(await operator.hand_over_job(job, priceKrw=None), 201)
-    await operator.choose_bid(await market.place_bid(colleague, handover))
-    await market.advance_to(get_start(job) + DAY)
+    await operator.choose_bid(await marketplace.place_bid(colleague, handover))
+    await marketplace.advance_to(get_start(job) + DAY)
 
     await operator.complete_order(handover)
 
-    assert await market.count_pushes(client, "colleague_withdrawn") == 1
+    assert await marketplace.count_pushes(client, "colleague_withdrawn") == 1
     assert (await client.load_order(job))["handover"] is None
 
 
 async def test_handover_completed_on_the_last_day_stays_with_the_colleague(
-    market, client, operator, job, taken_handover
+    marketplace, client, operator, job, taken_handover
 ):
-    await market.advance_to(get_start(job))
+    await marketplace.advance_to(get_start(job))
 
     await operator.complete_order(taken_handover)
 
-    assert await market.count_pushes(client, "colleague_withdrawn") == 0
+    assert await marketplace.count_pushes(client, "colleague_withdrawn") == 0
     assert (await client.load_order(job))["isHandedOver"] is True

@@ -6,32 +6,35 @@ from tests.support.responses import get_error, get_ids, get_json, select_fields
 from tests.support.times import DAY, parse_korean_time
 
 
-async def test_active_orders_come_soonest_first_across_pages(market, client):
-    orders = [await market.post_order(client, workDate=market.get_date(days)) for days in (3, 1, 2)]
+async def test_active_orders_come_soonest_first_across_pages(marketplace, client):
+    orders = [
+        await marketplace.post_order(client, workDate=marketplace.get_date(days))
+        for days in (3, 1, 2)
+    ]
 
     pages = await client.load_pages("/me/orders", phase="active", limit=2)
 
     assert list(map(get_ids, pages)) == [get_ids(orders[1:]), get_ids(orders[:1])]
 
 
-async def test_phase_separates_active_from_past_jobs(market, client, operator):
-    past_job = await market.create_completed_job(client, operator)
-    active_job = await market.create_job(client, operator)
+async def test_phase_separates_active_from_past_jobs(marketplace, client, operator):
+    past_job = await marketplace.create_completed_job(client, operator)
+    active_job = await marketplace.create_job(client, operator)
 
     assert get_ids(await operator.load_items("/me/jobs", phase="past")) == [past_job["id"]]
     assert get_ids(await operator.load_items("/me/jobs", phase="active")) == [active_job["id"]]
 
 
-async def test_posted_orders_can_be_filtered_by_the_posting_role(market, operator):
-    order = await market.post_order(operator)
+async def test_posted_orders_can_be_filtered_by_the_posting_role(marketplace, operator):
+    order = await marketplace.post_order(operator)
     await operator.update_account(activeRole="client")
-    await market.post_order(operator)
+    await marketplace.post_order(operator)
 
     assert get_ids(await operator.load_items("/me/orders", posterRole="operator")) == [order["id"]]
 
 
-async def test_completed_job_enters_both_histories_with_its_ratings(market, client, operator):
-    job = await market.create_completed_job(client, operator)
+async def test_completed_job_enters_both_histories_with_its_ratings(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator)
     await client.rate_order(job, stars=4)
     await operator.rate_order(job, stars=3)
 
@@ -42,19 +45,19 @@ async def test_completed_job_enters_both_histories_with_its_ratings(market, clie
         assert (entry["ratingGiven"]["stars"], entry["ratingReceived"]["stars"]) == expected_stars
 
 
-async def test_history_omits_unfinished_and_cancelled_jobs(market, client, operator):
-    await client.cancel_order(await market.create_job(client, operator))
-    await market.create_started_job(client, operator)
+async def test_history_omits_unfinished_and_cancelled_jobs(marketplace, client, operator):
+    await client.cancel_order(await marketplace.create_job(client, operator))
+    await marketplace.create_started_job(client, operator)
 
     history = await operator.load_json("/me/work-history")
 
     assert (history["items"], history["totalJobDays"]) == ([], 0)
 
 
-async def test_total_job_days_cover_every_page(market, client, operator):
-    await market.create_completed_job(client, operator)
-    monthly_job = await market.create_started_job(client, operator, "monthly")
-    market.clock.now += 9 * DAY
+async def test_total_job_days_cover_every_page(marketplace, client, operator):
+    await marketplace.create_completed_job(client, operator)
+    monthly_job = await marketplace.create_started_job(client, operator, "monthly")
+    marketplace.clock.now += 9 * DAY
     await client.complete_order(monthly_job)
 
     history = await operator.load_json("/me/work-history", limit=1)
@@ -63,15 +66,15 @@ async def test_total_job_days_cover_every_page(market, client, operator):
     assert (await client.load_profile(operator))["jobDays"] == 11
 
 
-async def test_history_is_kept_per_role(market, client, operator):
-    await market.create_completed_job(client, operator)
+async def test_history_is_kept_per_role(marketplace, client, operator):
+    await marketplace.create_completed_job(client, operator)
 
     assert await operator.load_items("/me/work-history", role="client") == []
 
 
-async def test_paid_job_leaves_the_unpaid_list_and_total(market, client, operator):
-    paid_job = await market.create_completed_job(client, operator, priceKrw=500_000)
-    unpaid_job = await market.create_completed_job(client, operator, priceKrw=600_000)
+async def test_paid_job_leaves_the_unpaid_list_and_total(marketplace, client, operator):
+    paid_job = await marketplace.create_completed_job(client, operator, priceKrw=500_000)
+    unpaid_job = await marketplace.create_completed_job(client, operator, priceKrw=600_000)
 
     await operator.put(f"/orders/{paid_job['id']}/payment")
 
@@ -80,15 +83,15 @@ async def test_paid_job_leaves_the_unpaid_list_and_total(market, client, operato
     assert (earnings["unpaidJobCount"], earnings["unpaidKrw"]) == (1, 600_000)
 
 
-async def test_payment_mark_can_be_removed(market, client, operator):
-    path = f"/orders/{(await market.create_completed_job(client, operator))['id']}/payment"
+async def test_payment_mark_can_be_removed(marketplace, client, operator):
+    path = f"/orders/{(await marketplace.create_completed_job(client, operator))['id']}/payment"
     assert get_json(await operator.put(path))["paidAt"] is not None
 
     assert get_json(await operator.delete(path))["paidAt"] is None
 
 
-async def test_payment_mark_is_private_to_the_operator(market, client, operator):
-    job = await market.create_completed_job(client, operator)
+async def test_payment_mark_is_private_to_the_operator(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator)
     await operator.put(f"/orders/{job['id']}/payment")
 
     assert (await client.load_order(job))["paidAt"] is None
@@ -98,8 +101,8 @@ async def test_payment_mark_is_private_to_the_operator(market, client, operator)
     )
 
 
-async def test_unfinished_job_cannot_be_marked_paid(market, client, operator):
-    job = await market.create_started_job(client, operator)
+async def test_unfinished_job_cannot_be_marked_paid(marketplace, client, operator):
+    job = await marketplace.create_started_job(client, operator)
 
     response = await operator.put(f"/orders/{job['id']}/payment")
 
@@ -107,9 +110,13 @@ async def test_unfinished_job_cannot_be_marked_paid(market, client, operator):
 
 
 @pytest.mark.usefixtures("time_zone")
-async def test_earnings_are_grouped_by_the_month_of_the_work(market, client, operator):
-    await market.create_completed_job(client, operator, workDate="2027-03-31", priceKrw=500_000)
-    await market.create_completed_job(client, operator, workDate="2027-04-01", priceKrw=600_000)
+async def test_earnings_are_grouped_by_the_month_of_the_work(marketplace, client, operator):
+    await marketplace.create_completed_job(
+        client, operator, workDate="2027-03-31", priceKrw=500_000
+    )
+    await marketplace.create_completed_job(
+        client, operator, workDate="2027-04-01", priceKrw=600_000
+    )
 
     months = (await operator.load_json("/me/earnings"))["months"]
 
@@ -126,10 +133,10 @@ async def test_earnings_are_grouped_by_the_month_of_the_work(market, client, ope
     [("2027-03-24", 3_000_000), ("2027-04-14", 9_000_000), ("2027-04-17", 9_900_000)],
 )
 async def test_monthly_job_earns_whole_months_plus_a_thirtieth_per_day(
-    market, client, operator, last_date, expected_krw
+    marketplace, client, operator, last_date, expected_krw
 ):
-    order = await market.post_order(client, "monthly", workDate="2027-03-15")
-    await client.choose_bid(await market.place_bid(operator, order, 9_000_000))
-    market.clock.now = parse_korean_time(f"{last_date} 17:00")
+    order = await marketplace.post_order(client, "monthly", workDate="2027-03-15")
+    await client.choose_bid(await marketplace.place_bid(operator, order, 9_000_000))
+    marketplace.clock.now = parse_korean_time(f"{last_date} 17:00")
 
     assert get_json(await client.complete_order(order))["totalKrw"] == expected_krw

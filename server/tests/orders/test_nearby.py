@@ -16,44 +16,44 @@ async def load_nearby_ids(operator, **parameters):
     return get_ids(await operator.load_items("/orders/nearby", **parameters))
 
 
-async def test_orders_of_every_type_are_merged_nearest_first(market, client, operator):
-    farthest = await market.post_order(client, "monthly", siteAddress=BUSAN_ADDRESS)
-    third = await market.post_order(client, "urgent", siteAddress=ADDRESS_20_KM_AWAY)
-    nearest = await market.post_order(client, siteAddress=ADDRESS_3_KM_AWAY)
-    second = await market.post_order(client, "monthly")
+async def test_orders_of_every_type_are_merged_nearest_first(marketplace, client, operator):
+    farthest = await marketplace.post_order(client, "monthly", siteAddress=BUSAN_ADDRESS)
+    third = await marketplace.post_order(client, "urgent", siteAddress=ADDRESS_20_KM_AWAY)
+    nearest = await marketplace.post_order(client, siteAddress=ADDRESS_3_KM_AWAY)
+    second = await marketplace.post_order(client, "monthly")
 
     assert await load_nearby_ids(operator) == get_ids([nearest, second, third, farthest])
 
 
-async def test_distance_is_measured_from_the_yard(market, client):
-    operator = await market.create_operator(distance_km=12.34)
-    await market.post_order(client)
+async def test_distance_is_measured_from_the_yard(marketplace, client):
+    operator = await marketplace.create_operator(distance_km=12.34)
+    await marketplace.post_order(client)
 
     [order] = await operator.load_items("/orders/nearby")
 
     assert order["distanceKm"] == 12.3
 
 
-async def test_revoked_session_receives_no_orders(market, client, operator):
-    await market.post_order(client, "monthly")
+async def test_revoked_session_receives_no_orders(marketplace, client, operator):
+    await marketplace.post_order(client, "monthly")
     await operator.sign_out()
 
     assert get_error(await operator.get("/orders/nearby")) == (401, "unauthenticated")
 
 
-async def test_expired_session_receives_no_orders(market, client, operator):
-    await market.post_order(client, workDate=market.get_date(100))
-    market.clock.now += 90 * DAY
+async def test_expired_session_receives_no_orders(marketplace, client, operator):
+    await marketplace.post_order(client, workDate=marketplace.get_date(100))
+    marketplace.clock.now += 90 * DAY
 
     assert get_error(await operator.get("/orders/nearby")) == (401, "unauthenticated")
 
 
-async def test_statement_matches_the_predicates_of_both_site_indexes(market):
-    engine = market.runtime.engine
+async def test_statement_matches_the_predicates_of_both_site_indexes(marketplace):
+    engine = marketplace.runtime.engine
     statement = build_statement(None, False).compile(engine)
     parameters = dict.fromkeys(statement.params) | {
         **dict.fromkeys(("session_id", "user_id", "last_id"), uuid4()),
-        **{"now": market.clock.now, "last_m": 0.0, "row_limit": 1, "distance_m_1": 1.0},
+        **{"now": marketplace.clock.now, "last_m": 0.0, "row_limit": 1, "distance_m_1": 1.0},
     }
 
     async with engine.begin() as connection:
@@ -68,22 +68,22 @@ async def test_statement_matches_the_predicates_of_both_site_indexes(market):
 @pytest.mark.parametrize("order_type", ["general", "urgent"])
 @pytest.mark.parametrize(("distance_km", "expected_count"), [(29.99, 1), (30.01, 0)])
 async def test_general_and_urgent_orders_are_listed_within_30_km(
-    market, client, order_type, distance_km, expected_count
+    marketplace, client, order_type, distance_km, expected_count
 ):
-    operator = await market.create_operator(distance_km=distance_km)
+    operator = await marketplace.create_operator(distance_km=distance_km)
 
-    await market.post_order(client, order_type)
+    await marketplace.post_order(client, order_type)
 
     assert len(await load_nearby_ids(operator)) == expected_count
 
 
-async def test_radius_is_a_circle_in_every_direction(market, client, operator):
-    order = await market.post_order(client)
+async def test_radius_is_a_circle_in_every_direction(marketplace, client, operator):
+    order = await marketplace.post_order(client)
     listed_counts = []
 
     # A degree of longitude is 88.5 km at the site's latitude.
     for east_km in (-30.2, -29.8, 29.8, 30.2):
-        await market.execute_sql(
+        await marketplace.execute_sql(
             "UPDATE operator_profiles SET yard_lat = :lat, yard_lng = :lng",
             lat=order["siteLat"],
             lng=order["siteLng"] + east_km / 88.5,
@@ -94,24 +94,25 @@ async def test_radius_is_a_circle_in_every_direction(market, client, operator):
 
 
 @pytest.mark.parametrize("order_type", ["general", "urgent", "monthly"])
-async def test_type_filter(market, client, operator, order_type):
+async def test_type_filter(marketplace, client, operator, order_type):
     orders = {
-        name: await market.post_order(client, name) for name in ("general", "urgent", "monthly")
+        name: await marketplace.post_order(client, name)
+        for name in ("general", "urgent", "monthly")
     }
 
     assert await load_nearby_ids(operator, type=order_type) == [orders[order_type]["id"]]
 
 
-async def test_class_filter(market, client, operator):
-    await market.post_order(client, bucketClass="0.3")
-    order = await market.post_order(client, bucketClass="breaker")
+async def test_class_filter(marketplace, client, operator):
+    await marketplace.post_order(client, bucketClass="0.3")
+    order = await marketplace.post_order(client, bucketClass="breaker")
 
     assert await load_nearby_ids(operator, bucketClass="breaker") == [order["id"]]
 
 
-async def test_pages_hold_each_order_once_when_distances_are_equal(market, client, operator):
-    orders = [await market.post_order(client, name) for name in ("general", "monthly") * 3]
-    orders.append(await market.post_order(client, siteAddress=ADDRESS_20_KM_AWAY))
+async def test_pages_hold_each_order_once_when_distances_are_equal(marketplace, client, operator):
+    orders = [await marketplace.post_order(client, name) for name in ("general", "monthly") * 3]
+    orders.append(await marketplace.post_order(client, siteAddress=ADDRESS_20_KM_AWAY))
 
     pages = await operator.load_pages("/orders/nearby", limit=2)
 
@@ -119,41 +120,41 @@ async def test_pages_hold_each_order_once_when_distances_are_equal(market, clien
     assert sorted(order["id"] for page in pages for order in page) == sorted(get_ids(orders))
 
 
-async def test_own_order_is_not_listed(market, operator):
-    await market.post_order(operator)
+async def test_own_order_is_not_listed(marketplace, operator):
+    await marketplace.post_order(operator)
 
     assert await load_nearby_ids(operator) == []
 
 
-async def test_assigned_and_cancelled_orders_are_not_listed(market, client, operator):
-    await market.create_job(client, await market.create_operator())
-    await client.cancel_order(await market.post_order(client))
+async def test_assigned_and_cancelled_orders_are_not_listed(marketplace, client, operator):
+    await marketplace.create_job(client, await marketplace.create_operator())
+    await client.cancel_order(await marketplace.post_order(client))
 
     assert await load_nearby_ids(operator) == []
 
 
-async def test_order_leaves_the_list_at_its_start_without_the_worker(market, client, operator):
-    order = await market.post_order(client)
+async def test_order_leaves_the_list_at_its_start_without_the_worker(marketplace, client, operator):
+    order = await marketplace.post_order(client)
 
-    market.clock.now = get_start(order) - SECOND
+    marketplace.clock.now = get_start(order) - SECOND
     assert await load_nearby_ids(operator) == [order["id"]]
-    market.clock.now = get_start(order)
+    marketplace.clock.now = get_start(order)
     assert await load_nearby_ids(operator) == []
 
 
-async def test_order_leaves_the_list_when_bidding_ends(market, client, operator):
-    await market.place_bid(
-        await market.create_operator(), await market.post_order(client, "urgent")
+async def test_order_leaves_the_list_when_bidding_ends(marketplace, client, operator):
+    await marketplace.place_bid(
+        await marketplace.create_operator(), await marketplace.post_order(client, "urgent")
     )
 
-    await market.advance_by(60 * MINUTE)
+    await marketplace.advance_by(60 * MINUTE)
 
     assert await load_nearby_ids(operator) == []
 
 
-async def test_list_shows_only_the_callers_own_bid(market, client, operator):
-    other_operator = await market.create_operator()
-    await market.place_bid(operator, await market.post_order(client, "urgent"), 700_000)
+async def test_list_shows_only_the_callers_own_bid(marketplace, client, operator):
+    other_operator = await marketplace.create_operator()
+    await marketplace.place_bid(operator, await marketplace.post_order(client, "urgent"), 700_000)
 
     [own_view] = await operator.load_items("/orders/nearby")
     [other_view] = await other_operator.load_items("/orders/nearby")

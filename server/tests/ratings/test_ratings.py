@@ -7,8 +7,8 @@ FIVE_TAGS = ["on_time", "skilled", "clean_site", "polite", "clear_instructions"]
 
 
 @pytest.fixture
-async def job(market, client, operator):
-    return await market.create_completed_job(client, operator)
+async def job(marketplace, client, operator):
+    return await marketplace.create_completed_job(client, operator)
 
 
 async def load_ratings(user, job):
@@ -39,8 +39,8 @@ async def test_each_side_rates_once(client, job):
     assert get_error(await client.rate_order(job, stars=1)) == (409, "already_rated")
 
 
-async def test_unfinished_job_cannot_be_rated(market, client, operator):
-    job = await market.create_started_job(client, operator)
+async def test_unfinished_job_cannot_be_rated(marketplace, client, operator):
+    job = await marketplace.create_started_job(client, operator)
 
     assert get_error(await client.rate_order(job)) == (409, "invalid_order_state")
 
@@ -49,21 +49,21 @@ async def test_unfinished_job_cannot_be_rated(market, client, operator):
     ("elapsed", "expected"),
     [(14 * DAY - SECOND, (200, None)), (14 * DAY, (409, "deadline_passed"))],
 )
-async def test_rating_is_allowed_for_14_days(market, operator, job, elapsed, expected):
-    market.clock.now += elapsed
+async def test_rating_is_allowed_for_14_days(marketplace, operator, job, elapsed, expected):
+    marketplace.clock.now += elapsed
 
     assert get_error(await operator.rate_order(job)) == expected
 
 
 @pytest.mark.parametrize(("elapsed", "expected_count"), [(14 * DAY - SECOND, 0), (14 * DAY, 1)])
 async def test_one_sided_rating_becomes_visible_14_days_after_completion(
-    market, client, operator, job, elapsed, expected_count
+    marketplace, client, operator, job, elapsed, expected_count
 ):
-    completed_at = market.clock.now
-    market.clock.now += 5 * DAY
+    completed_at = marketplace.clock.now
+    marketplace.clock.now += 5 * DAY
     await client.rate_order(job)
 
-    market.clock.now = completed_at + elapsed
+    marketplace.clock.now = completed_at + elapsed
 
     assert len(await load_ratings(operator, job)) == expected_count
     assert (await client.load_profile(operator))["ratingCount"] == expected_count
@@ -86,9 +86,9 @@ async def test_second_rating_reveals_both(client, operator, job):
     assert [len(await load_ratings(party, job)) for party in (client, operator)] == [2, 2]
 
 
-async def test_each_rating_notifies_the_rated_party(market, client, operator, job):
+async def test_each_rating_notifies_the_rated_party(marketplace, client, operator, job):
     await client.rate_order(job)
     await operator.rate_order(job)
 
-    assert await market.count_pushes(operator, "rating_received") == 1
-    assert await market.count_pushes(client, "ratings_revealed") == 1
+    assert await marketplace.count_pushes(operator, "rating_received") == 1
+    assert await marketplace.count_pushes(client, "ratings_revealed") == 1

@@ -6,8 +6,8 @@ from tests.support.times import DAY, HOUR, MINUTE, SECOND, get_start
 
 
 @pytest.fixture
-async def reported_job(market, client, operator):
-    return await market.create_reported_job(client, operator)
+async def reported_job(marketplace, client, operator):
+    return await marketplace.create_reported_job(client, operator)
 
 
 @pytest.fixture
@@ -31,16 +31,16 @@ async def load_statuses(client, job):
     ],
 )
 async def test_no_show_can_be_reported_for_2_hours_from_the_start(
-    market, client, operator, offset, expected
+    marketplace, client, operator, offset, expected
 ):
-    job = await market.create_job(client, operator)
-    market.clock.now = get_start(job) + offset
+    job = await marketplace.create_job(client, operator)
+    marketplace.clock.now = get_start(job) + offset
 
     assert get_error(await client.report_no_show(job)) == expected
 
 
-async def test_operator_cannot_report(market, client, operator):
-    job = await market.create_started_job(client, operator)
+async def test_operator_cannot_report(marketplace, client, operator):
+    job = await marketplace.create_started_job(client, operator)
 
     assert get_error(await operator.report_no_show(job)) == (403, "action_forbidden")
 
@@ -50,20 +50,20 @@ async def test_job_is_reported_once(client, disputed_job):
 
 
 @pytest.mark.usefixtures("disputed_job")
-async def test_report_and_dispute_each_notify_the_other_party(market, client, operator):
-    assert await market.count_pushes(operator, "no_show_reported") == 1
-    assert await market.count_pushes(client, "no_show_disputed") == 1
+async def test_report_and_dispute_each_notify_the_other_party(marketplace, client, operator):
+    assert await marketplace.count_pushes(operator, "no_show_reported") == 1
+    assert await marketplace.count_pushes(client, "no_show_disputed") == 1
 
 
 async def test_undisputed_report_records_the_strike_and_cancels_after_24_hours(
-    market, client, operator, reported_job
+    marketplace, client, operator, reported_job
 ):
-    await market.advance_by(24 * HOUR - SECOND)
-    assert await market.get_strike_kinds(operator) == []
+    await marketplace.advance_by(24 * HOUR - SECOND)
+    assert await marketplace.get_strike_kinds(operator) == []
 
-    await market.advance_by(SECOND)
+    await marketplace.advance_by(SECOND)
 
-    assert await market.get_strike_kinds(operator) == ["no_show"]
+    assert await marketplace.get_strike_kinds(operator) == ["no_show"]
     assert await load_statuses(client, reported_job) == ("cancelled", "upheld")
 
 
@@ -72,9 +72,9 @@ async def test_undisputed_report_records_the_strike_and_cancels_after_24_hours(
     [(24 * HOUR - SECOND, (200, None)), (24 * HOUR, (409, "deadline_passed"))],
 )
 async def test_report_can_be_disputed_for_24_hours_without_the_worker(
-    market, operator, reported_job, elapsed, expected
+    marketplace, operator, reported_job, elapsed, expected
 ):
-    market.clock.now += elapsed
+    marketplace.clock.now += elapsed
 
     assert get_error(await operator.dispute_no_show(reported_job)) == expected
 
@@ -88,113 +88,119 @@ async def test_operator_cannot_cancel_while_the_report_is_pending(operator, repo
 
 
 async def test_clients_cancel_is_strike_free_and_leaves_the_report_pending(
-    market, client, operator, reported_job
+    marketplace, client, operator, reported_job
 ):
     await client.cancel_order(reported_job)
     assert await load_statuses(client, reported_job) == ("cancelled", "pending")
 
-    await market.advance_by(24 * HOUR)
+    await marketplace.advance_by(24 * HOUR)
 
-    assert await market.get_strike_kinds(client) == []
-    assert await market.get_strike_kinds(operator) == ["no_show"]
+    assert await marketplace.get_strike_kinds(client) == []
+    assert await marketplace.get_strike_kinds(operator) == ["no_show"]
 
 
 async def test_pending_report_lets_the_client_cancel_after_the_first_work_day(
-    market, client, reported_job
+    marketplace, client, reported_job
 ):
-    market.clock.now += 10 * HOUR
+    marketplace.clock.now += 10 * HOUR
 
     assert get_error(await client.cancel_order(reported_job)) == (200, None)
 
 
-async def test_completion_withdraws_the_report(market, client, operator, reported_job):
+async def test_completion_withdraws_the_report(marketplace, client, operator, reported_job):
     await client.complete_order(reported_job)
 
-    await market.advance_by(2 * DAY)
+    await marketplace.advance_by(2 * DAY)
 
     assert await load_statuses(client, reported_job) == ("completed", "withdrawn")
-    assert await market.get_strike_kinds(operator) == []
+    assert await marketplace.get_strike_kinds(operator) == []
 
 
 async def test_disputed_report_records_no_strike_and_does_not_hold_up_completion(
-    market, client, operator, disputed_job
+    marketplace, client, operator, disputed_job
 ):
-    await market.advance_by(33 * HOUR)
+    await marketplace.advance_by(33 * HOUR)
 
     assert await client.load_state(disputed_job) == "completed"
-    assert await market.get_strike_kinds(operator) == []
+    assert await marketplace.get_strike_kinds(operator) == []
 
 
-async def test_disputed_report_lets_the_client_cancel_strike_free(market, client, disputed_job):
+async def test_disputed_report_lets_the_client_cancel_strike_free(
+    marketplace, client, disputed_job
+):
     get_json(await client.cancel_order(disputed_job))
 
-    assert await market.get_strike_kinds(client) == []
+    assert await marketplace.get_strike_kinds(client) == []
 
 
 async def test_disputed_report_does_not_allow_a_cancel_after_the_first_work_day(
-    market, client, disputed_job
+    marketplace, client, disputed_job
 ):
-    market.clock.now += 9 * HOUR
+    marketplace.clock.now += 9 * HOUR
 
     assert get_error(await client.cancel_order(disputed_job)) == (409, "work_day_ended")
 
 
-async def test_upheld_dispute_acts_as_an_undisputed_report(market, client, operator, disputed_job):
-    await decide_dispute(market, disputed_job, "upheld")
+async def test_upheld_dispute_acts_as_an_undisputed_report(
+    marketplace, client, operator, disputed_job
+):
+    await decide_dispute(marketplace, disputed_job, "upheld")
 
-    await market.advance_by(MINUTE)
+    await marketplace.advance_by(MINUTE)
 
     assert await load_statuses(client, disputed_job) == ("cancelled", "upheld")
-    assert await market.get_strike_kinds(operator) == ["no_show"]
-    assert await market.count_pushes(operator, "no_show_upheld") == 1
+    assert await marketplace.get_strike_kinds(operator) == ["no_show"]
+    assert await marketplace.count_pushes(operator, "no_show_upheld") == 1
 
 
 async def test_dismissed_dispute_leaves_the_job_in_progress_without_strikes(
-    market, client, disputed_job
+    marketplace, client, disputed_job
 ):
-    await decide_dispute(market, disputed_job, "dismissed")
+    await decide_dispute(marketplace, disputed_job, "dismissed")
 
-    await market.advance_by(MINUTE)
+    await marketplace.advance_by(MINUTE)
 
     assert await load_statuses(client, disputed_job) == ("in_progress", "dismissed")
-    assert await market.count_rows("strikes") == 0
-    assert await market.count_pushes(client, "no_show_dismissed") == 1
+    assert await marketplace.count_rows("strikes") == 0
+    assert await marketplace.count_pushes(client, "no_show_dismissed") == 1
 
 
 async def test_dismissal_gives_a_client_who_cancelled_the_cancel_strike(
-    market, client, disputed_job
+    marketplace, client, disputed_job
 ):
     await client.cancel_order(disputed_job)
-    await decide_dispute(market, disputed_job, "dismissed")
+    await decide_dispute(marketplace, disputed_job, "dismissed")
 
-    await market.advance_by(MINUTE)
+    await marketplace.advance_by(MINUTE)
 
-    assert await market.get_strike_kinds(client) == ["cancel"]
+    assert await marketplace.get_strike_kinds(client) == ["cancel"]
 
 
 async def test_dismissal_spares_a_client_who_cancelled_after_blocking(
-    market, client, operator, disputed_job
+    marketplace, client, operator, disputed_job
 ):
     await client.block_user(operator)
     await client.cancel_order(disputed_job)
-    await decide_dispute(market, disputed_job, "dismissed")
+    await decide_dispute(marketplace, disputed_job, "dismissed")
 
-    await market.advance_by(MINUTE)
+    await marketplace.advance_by(MINUTE)
 
-    assert await market.get_strike_kinds(client) == []
+    assert await marketplace.get_strike_kinds(client) == []
 
 
-async def test_report_cannot_be_upheld_after_completion(market, client, operator, disputed_job):
+async def test_report_cannot_be_upheld_after_completion(
+    marketplace, client, operator, disputed_job
+):
     await client.complete_order(disputed_job)
 
-    changed_rows = await decide_dispute(market, disputed_job, "upheld")
-    await market.advance_by(MINUTE)
+    changed_rows = await decide_dispute(marketplace, disputed_job, "upheld")
+    await marketplace.advance_by(MINUTE)
 
-    assert (changed_rows, await market.get_strike_kinds(operator)) == ([], [])
+    assert (changed_rows, await marketplace.get_strike_kinds(operator)) == ([], [])
 
 
-async def test_order_list_shows_the_reports_status(market, client, operator):
-    await market.create_reported_job(client, operator)
+async def test_order_list_shows_the_reports_status(marketplace, client, operator):
+    await marketplace.create_reported_job(client, operator)
 
     [item] = await client.load_items("/me/orders")
 

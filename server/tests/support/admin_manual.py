@@ -10,18 +10,18 @@ STATEMENTS = dict(
 )
 
 
-async def run_admin_statement(market, name, **variables):
+async def run_admin_statement(marketplace, name, **variables):
     """Bind `variables` where psql would substitute :'variable', and return the rows."""
     statement = re.sub(r":'(\w+)'", r":\1", STATEMENTS[name])
-    return await market.execute_sql(statement, **variables)
+    return await marketplace.execute_sql(statement, **variables)
 
 
-async def verify_pending_licence(market):
-    [licence] = await run_admin_statement(market, "List pending licences")
-    await run_admin_statement(market, "Verify a licence", image_key=licence.image_key)
+async def verify_pending_licence(marketplace):
+    [licence] = await run_admin_statement(marketplace, "List pending licences")
+    await run_admin_statement(marketplace, "Verify a licence", image_key=licence.image_key)
 
 
-async def decide_dispute(market, job, decision):
+async def decide_dispute(marketplace, job, decision):
     return await run_admin_statement(
-        market, "Decide a dispute", order_id=job["id"], decision=decision
+        marketplace, "Decide a dispute", order_id=job["id"], decision=decision
     )

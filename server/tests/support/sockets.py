@@ -78,8 +78,8 @@ def get_error_code(acknowledgement):
 
 
 class SocketFactory:
-    def __init__(self, market, url):
-        self.market = market
+    def __init__(self, marketplace, url):
+        self.marketplace = marketplace
         self.url = url
         self.http_session = aiohttp.ClientSession()
         self.sockets = []
@@ -112,4 +112,4 @@ class SocketFactory:
         await wait_until(self.has_no_connections)
 
     async def has_no_connections(self):
-        return await self.market.count_rows("socket_connections") == 0
+        return await self.marketplace.count_rows("socket_connections") == 0

@@ -6,10 +6,10 @@ from tests.support.responses import get_error, get_invalid_fields, get_json
 from tests.support.sign_in import sign_in
 
 
-async def test_posting_needs_a_display_name(market):
-    user = await sign_in(market)
+async def test_posting_needs_a_display_name(marketplace):
+    user = await sign_in(marketplace)
 
-    assert get_error(await market.submit_order(user)) == (403, "setup_required")
+    assert get_error(await marketplace.submit_order(user)) == (403, "setup_required")
 
 
 async def test_switching_to_operator_creates_an_empty_profile(client):

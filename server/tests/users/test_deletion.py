@@ -16,61 +16,61 @@ async def delete_account(user):
     assert response.status_code == 204, response.text
 
 
-async def dump_database(market):
+async def dump_database(marketplace):
     rows = []
     for table in metadata.sorted_tables:
-        rows += await market.execute_sql(f"SELECT CAST(entry AS text) FROM {table} AS entry")
+        rows += await marketplace.execute_sql(f"SELECT CAST(entry AS text) FROM {table} AS entry")
     return "\n".join(row_text for (row_text,) in rows)
 
 
 @pytest.mark.parametrize("create_job", ["create_job", "create_started_job"])
 async def test_unfinished_job_blocks_deletion_for_both_parties(
-    market, client, operator, create_job
+    marketplace, client, operator, create_job
 ):
-    await getattr(market, create_job)(client, operator)
+    await getattr(marketplace, create_job)(client, operator)
 
     assert get_error(await client.delete("/me")) == DELETION_BLOCKED
     assert get_error(await operator.delete("/me")) == DELETION_BLOCKED
 
 
-async def test_pending_no_show_on_a_cancelled_job_blocks_deletion(market, client, operator):
-    await client.cancel_order(await market.create_reported_job(client, operator))
+async def test_pending_no_show_on_a_cancelled_job_blocks_deletion(marketplace, client, operator):
+    await client.cancel_order(await marketplace.create_reported_job(client, operator))
 
     assert get_error(await client.delete("/me")) == DELETION_BLOCKED
     assert get_error(await operator.delete("/me")) == DELETION_BLOCKED
 
 
 async def test_disputed_no_show_on_a_cancelled_job_does_not_block_deletion(
-    market, client, operator
+    marketplace, client, operator
 ):
-    job = await market.create_reported_job(client, operator)
+    job = await marketplace.create_reported_job(client, operator)
     await client.cancel_order(job)
     await operator.dispute_no_show(job)
 
     assert (await operator.delete("/me")).status_code == 204
 
 
-async def test_deletion_revokes_every_session(market):
-    phone, tablet = await sign_in(market), await sign_in(market)
+async def test_deletion_revokes_every_session(marketplace):
+    phone, tablet = await sign_in(marketplace), await sign_in(marketplace)
 
     await delete_account(phone)
 
     assert get_error(await tablet.get("/me")) == (401, "unauthenticated")
 
 
-async def test_deletion_cancels_open_orders_and_tells_their_bidders(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_deletion_cancels_open_orders_and_tells_their_bidders(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
 
     await delete_account(client)
 
     assert await operator.load_state(order) == "cancelled"
-    assert await market.count_pushes(operator, "order_cancelled") == 1
+    assert await marketplace.count_pushes(operator, "order_cancelled") == 1
 
 
-async def test_deletion_withdraws_active_bids(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    bid = await market.place_bid(operator, order)
+async def test_deletion_withdraws_active_bids(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    bid = await marketplace.place_bid(operator, order)
 
     await delete_account(operator)
 
@@ -78,44 +78,44 @@ async def test_deletion_withdraws_active_bids(market, client, operator):
     assert get_error(await client.choose_bid(bid)) == (409, "bid_changed")
 
 
-async def test_deletion_erases_a_clients_personal_data(market, operator):
-    client = await market.create_client("홍길동", phone="+821011112222")
-    job = await market.create_completed_job(
+async def test_deletion_erases_a_clients_personal_data(marketplace, operator):
+    client = await marketplace.create_client("홍길동", phone="+821011112222")
+    job = await marketplace.create_completed_job(
         client, operator, description="뒷마당 공사", accessNote="비밀번호 7788"
     )
-    await market.send_message(client, job, "제 계좌번호는")
+    await marketplace.send_message(client, job, "제 계좌번호는")
 
     await delete_account(client)
 
-    dump = await dump_database(market)
+    dump = await dump_database(marketplace)
     identity = (client.email, "홍길동", "+821011112222", client.device_token)
     typed_texts = (SITE_ADDRESS, "뒷마당 공사", "비밀번호 7788", "제 계좌번호는")
     assert [value for value in (*identity, *typed_texts) if value in dump] == []
 
 
-async def test_deletion_erases_an_operators_personal_data(market, client):
-    operator = await market.create_operator("임꺽정")
+async def test_deletion_erases_an_operators_personal_data(marketplace, client):
+    operator = await marketplace.create_operator("임꺽정")
     await operator.add_equipment(model="DX140W")
     await operator.upload_licence(encode_image())
-    await operator.submit_receipt(market.issue_receipt("lite"))
-    await market.place_bid(
-        operator, await market.post_order(client, "urgent"), 500_000, "입찰 메모"
+    await operator.submit_receipt(marketplace.issue_receipt("lite"))
+    await marketplace.place_bid(
+        operator, await marketplace.post_order(client, "urgent"), 500_000, "입찰 메모"
     )
-    job = await market.create_started_job(client, operator)
+    job = await marketplace.create_started_job(client, operator)
     await operator.save_work_record(job, note="작업 메모")
     await operator.cancel_order(job, "취소 사유")
 
     await delete_account(operator)
 
-    dump = await dump_database(market)
+    dump = await dump_database(marketplace)
     identity = (operator.email, "임꺽정", YARD_ADDRESS, "DX140W", "sandbox:lite")
     typed_texts = ("입찰 메모", "작업 메모", "취소 사유")
     assert [value for value in (*identity, *typed_texts) if value in dump] == []
-    assert await market.count_rows("licence_images") == 0
+    assert await marketplace.count_rows("licence_images") == 0
 
 
-async def test_other_party_keeps_an_anonymous_history_entry(market, client, operator):
-    await market.create_completed_job(client, operator)
+async def test_other_party_keeps_an_anonymous_history_entry(marketplace, client, operator):
+    await marketplace.create_completed_job(client, operator)
 
     await delete_account(client)
 
@@ -129,8 +129,8 @@ async def test_deleted_user_has_no_profile(client, operator):
     assert get_error(await client.get(f"/users/{operator.id}")) == (404, "not_found")
 
 
-async def test_deletion_closes_the_other_partys_thread(market, client, operator):
-    await market.create_completed_job(client, operator)
+async def test_deletion_closes_the_other_partys_thread(marketplace, client, operator):
+    await marketplace.create_completed_job(client, operator)
 
     await delete_account(client)
 
@@ -138,61 +138,61 @@ async def test_deletion_closes_the_other_partys_thread(market, client, operator)
     assert thread["isClosed"] is True
 
 
-async def test_erased_messages_no_longer_count_as_unread(market, client, operator):
-    job = await market.create_completed_job(client, operator)
-    await market.send_message(client, job)
+async def test_erased_messages_no_longer_count_as_unread(marketplace, client, operator):
+    job = await marketplace.create_completed_job(client, operator)
+    await marketplace.send_message(client, job)
 
     await delete_account(client)
 
     assert await operator.load_json("/threads/unread-count") == {"count": 0}
 
 
-async def test_signing_in_after_deletion_creates_an_empty_account(market, client):
-    await market.post_order(client)
+async def test_signing_in_after_deletion_creates_an_empty_account(marketplace, client):
+    await marketplace.post_order(client)
     await delete_account(client)
 
-    new_user = await sign_in(market, client.email)
+    new_user = await sign_in(marketplace, client.email)
 
     assert new_user.id != client.id
     assert await new_user.load_items("/me/orders") == []
 
 
-async def test_restriction_survives_deletion_and_re_registration(market, client):
-    await market.record_cancel_strikes(client, 3)
-    restriction_end = market.clock.now + 7 * DAY
+async def test_restriction_survives_deletion_and_re_registration(marketplace, client):
+    await marketplace.record_cancel_strikes(client, 3)
+    restriction_end = marketplace.clock.now + 7 * DAY
     await delete_account(client)
-    await market.advance_by(DAY)
+    await marketplace.advance_by(DAY)
 
-    new_user = await sign_in(market, client.email)
+    new_user = await sign_in(marketplace, client.email)
 
     assert await new_user.load_restriction_end() == restriction_end
 
 
-async def test_lifted_restriction_does_not_return_on_a_second_re_registration(market, client):
-    await market.record_cancel_strikes(client, 3)
+async def test_lifted_restriction_does_not_return_on_a_second_re_registration(marketplace, client):
+    await marketplace.record_cancel_strikes(client, 3)
     await delete_account(client)
-    second_user = await sign_in(market, client.email)
-    await run_admin_statement(market, "Lift a restriction", user_id=second_user.id)
+    second_user = await sign_in(marketplace, client.email)
+    await run_admin_statement(marketplace, "Lift a restriction", user_id=second_user.id)
     await delete_account(second_user)
 
-    third_user = await sign_in(market, client.email)
+    third_user = await sign_in(marketplace, client.email)
 
     assert await third_user.load_restriction_end() is None
 
 
-async def test_lifting_a_deleted_users_restriction_erases_their_subject_hash(market, client):
-    await market.record_cancel_strikes(client, 3)
+async def test_lifting_a_deleted_users_restriction_erases_their_subject_hash(marketplace, client):
+    await marketplace.record_cancel_strikes(client, 3)
     await delete_account(client)
 
-    await run_admin_statement(market, "Lift a restriction", user_id=client.id)
-    await market.advance_by(DAY)
+    await run_admin_statement(marketplace, "Lift a restriction", user_id=client.id)
+    await marketplace.advance_by(DAY)
 
-    assert await market.execute_sql("SELECT FROM users WHERE deleted_subject_hash <> ''") == []
+    assert await marketplace.execute_sql("SELECT FROM users WHERE deleted_subject_hash <> ''") == []
 
 
-async def test_order_of_a_deleted_operator_stays_readable(market, client, operator):
-    job = await market.create_job(client, operator, "urgent")
-    market.clock.now = get_start(job)
+async def test_order_of_a_deleted_operator_stays_readable(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, "urgent")
+    marketplace.clock.now = get_start(job)
     await client.complete_order(job)
 
     await delete_account(operator)

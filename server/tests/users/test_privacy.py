@@ -29,13 +29,15 @@ async def read_every_response(viewer, other_user, order):
     return "\n".join([(await viewer.request("GET", path)).text for path in paths])
 
 
-async def test_client_never_receives_the_yard_tier_licence_image_or_email(market, client, operator):
-    await operator.submit_receipt(market.issue_receipt("vip"))
+async def test_client_never_receives_the_yard_tier_licence_image_or_email(
+    marketplace, client, operator
+):
+    await operator.submit_receipt(marketplace.issue_receipt("vip"))
     await operator.upload_licence(encode_image())
-    [(image_key,)] = await market.execute_sql("SELECT key FROM licence_images")
+    [(image_key,)] = await marketplace.execute_sql("SELECT key FROM licence_images")
     yard_lat = (await operator.load_json("/me"))["operatorProfile"]["yardLat"]
-    job = await market.create_job(client, operator, "urgent")
-    market.clock.now = get_start(job)
+    job = await marketplace.create_job(client, operator, "urgent")
+    marketplace.clock.now = get_start(job)
     await client.complete_order(job)
     await client.block_user(operator)
 
@@ -47,8 +49,8 @@ async def test_client_never_receives_the_yard_tier_licence_image_or_email(market
     assert [value for value in (*private_values, *private_names) if value in text] == []
 
 
-async def test_operator_never_receives_the_clients_email(market, client, operator):
-    job = await market.create_job(client, operator)
+async def test_operator_never_receives_the_clients_email(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator)
 
     text = await read_every_response(operator, client, job)
 
@@ -56,23 +58,23 @@ async def test_operator_never_receives_the_clients_email(market, client, operato
     assert client.email not in text
 
 
-async def test_phone_numbers_are_hidden_before_the_match(market, client, operator):
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_phone_numbers_are_hidden_before_the_match(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
 
     assert "3333-4444" not in await read_every_response(client, operator, order)
     assert "1111-2222" not in await read_every_response(operator, client, order)
 
 
-async def test_matched_parties_see_each_others_phone_number(market, client, operator):
-    job = await market.create_job(client, operator)
+async def test_matched_parties_see_each_others_phone_number(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator)
 
     assert (await client.load_order(job))["counterpartPhone"] == OPERATOR_PHONE
     assert (await operator.load_order(job))["counterpartPhone"] == CLIENT_PHONE
 
 
-async def test_block_hides_the_phone_number_from_both_parties(market, client, operator):
-    job = await market.create_job(client, operator)
+async def test_block_hides_the_phone_number_from_both_parties(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator)
 
     await client.block_user(operator)
 
@@ -80,24 +82,26 @@ async def test_block_hides_the_phone_number_from_both_parties(market, client, op
     assert (await operator.load_order(job))["counterpartPhone"] is None
 
 
-async def test_access_note_is_hidden_from_a_bidder(market, client, operator):
-    order = await market.post_order(client, "urgent", accessNote=ACCESS_NOTE)
-    await market.place_bid(operator, order)
+async def test_access_note_is_hidden_from_a_bidder(marketplace, client, operator):
+    order = await marketplace.post_order(client, "urgent", accessNote=ACCESS_NOTE)
+    await marketplace.place_bid(operator, order)
 
     assert ACCESS_NOTE not in await read_every_response(operator, client, order)
 
 
-async def test_access_note_is_shown_to_the_assigned_operator(market, client, operator):
-    job = await market.create_job(client, operator, accessNote=ACCESS_NOTE)
+async def test_access_note_is_shown_to_the_assigned_operator(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator, accessNote=ACCESS_NOTE)
 
     assert (await operator.load_order(job))["accessNote"] == ACCESS_NOTE
 
 
-async def test_losing_bidder_learns_nothing_about_the_winner_or_the_job(market, client, operator):
-    loser = await market.create_operator()
-    order = await market.post_order(client, "urgent", accessNote=ACCESS_NOTE)
-    await market.place_bid(loser, order, 900_000)
-    job = get_json(await client.choose_bid(await market.place_bid(operator, order, 777_000)))
+async def test_losing_bidder_learns_nothing_about_the_winner_or_the_job(
+    marketplace, client, operator
+):
+    loser = await marketplace.create_operator()
+    order = await marketplace.post_order(client, "urgent", accessNote=ACCESS_NOTE)
+    await marketplace.place_bid(loser, order, 900_000)
+    job = get_json(await client.choose_bid(await marketplace.place_bid(operator, order, 777_000)))
 
     text = await read_every_response(loser, client, order)
 
@@ -105,9 +109,9 @@ async def test_losing_bidder_learns_nothing_about_the_winner_or_the_job(market, 
     assert [value for value in private_values if value in text] == []
 
 
-async def test_late_operator_is_told_already_taken_without_details(market, client, operator):
-    late_operator = await market.create_operator()
-    job = await market.create_job(client, operator)
+async def test_late_operator_is_told_already_taken_without_details(marketplace, client, operator):
+    late_operator = await marketplace.create_operator()
+    job = await marketplace.create_job(client, operator)
 
     response = await late_operator.get_order(job)
 
@@ -115,17 +119,21 @@ async def test_late_operator_is_told_already_taken_without_details(market, clien
     assert response.json().keys() == {"code", "message"}
 
 
-async def test_operator_out_of_range_is_not_told_that_the_order_exists(market, client, operator):
-    far_operator = await market.create_operator(distance_km=35)
-    job = await market.create_job(client, operator)
+async def test_operator_out_of_range_is_not_told_that_the_order_exists(
+    marketplace, client, operator
+):
+    far_operator = await marketplace.create_operator(distance_km=35)
+    job = await marketplace.create_job(client, operator)
 
     assert get_error(await far_operator.get_order(job)) == (404, "order_not_found")
 
 
-async def test_cancelled_order_is_readable_only_by_its_poster_and_bidders(market, client, operator):
-    other_operator = await market.create_operator()
-    order = await market.post_order(client, "urgent")
-    await market.place_bid(operator, order)
+async def test_cancelled_order_is_readable_only_by_its_poster_and_bidders(
+    marketplace, client, operator
+):
+    other_operator = await marketplace.create_operator()
+    order = await marketplace.post_order(client, "urgent")
+    await marketplace.place_bid(operator, order)
 
     await client.cancel_order(order)
 
@@ -133,9 +141,9 @@ async def test_cancelled_order_is_readable_only_by_its_poster_and_bidders(market
     assert get_error(await other_operator.get_order(order)) == (404, "order_not_found")
 
 
-async def test_open_order_is_hidden_from_another_client(market, client):
-    other_client = await market.create_client()
+async def test_open_order_is_hidden_from_another_client(marketplace, client):
+    other_client = await marketplace.create_client()
 
-    response = await other_client.get_order(await market.post_order(client))
+    response = await other_client.get_order(await marketplace.post_order(client))
 
     assert get_error(response) == (404, "order_not_found")

@@ -8,9 +8,9 @@ FORBIDDEN = (403, "action_forbidden")
 
 
 @pytest.fixture
-async def job(market, client, operator):
+async def job(marketplace, client, operator):
     """A Monthly job on its first day, 15 March."""
-    return await market.create_started_job(client, operator, "monthly")
+    return await marketplace.create_started_job(client, operator, "monthly")
 
 
 @pytest.fixture
@@ -39,8 +39,8 @@ async def test_both_parties_read_an_unconfirmed_entry(client, operator, job):
 
 
 @pytest.mark.usefixtures("record")
-async def test_work_day_has_one_entry(market, client, operator, job):
-    market.clock.now += DAY
+async def test_work_day_has_one_entry(marketplace, client, operator, job):
+    marketplace.clock.now += DAY
     await operator.save_work_record(job, workDate="2027-03-16", hours=4)
 
     await operator.save_work_record(job, hours=10)
@@ -60,26 +60,26 @@ async def test_entry_is_for_a_work_day_that_has_come(operator, job, work_date):
     assert get_invalid_fields(response) == {"workDate": "out_of_range"}
 
 
-async def test_day_after_an_early_completion_takes_no_entry(market, client, operator, job):
+async def test_day_after_an_early_completion_takes_no_entry(marketplace, client, operator, job):
     await client.complete_order(job)
-    market.clock.now += DAY
+    marketplace.clock.now += DAY
 
     response = await operator.save_work_record(job, workDate="2027-03-16")
 
     assert get_invalid_fields(response) == {"workDate": "out_of_range"}
 
 
-async def test_job_that_has_not_started_takes_no_entry(market, client, operator):
-    response = await operator.save_work_record(await market.create_job(client, operator))
+async def test_job_that_has_not_started_takes_no_entry(marketplace, client, operator):
+    response = await operator.save_work_record(await marketplace.create_job(client, operator))
 
     assert get_error(response) == (409, "invalid_order_state")
 
 
-async def test_job_cancelled_before_its_start_takes_no_entry(market, client, operator):
-    job = await market.create_job(client, operator)
-    market.clock.now = get_start(job) - HOUR
+async def test_job_cancelled_before_its_start_takes_no_entry(marketplace, client, operator):
+    job = await marketplace.create_job(client, operator)
+    marketplace.clock.now = get_start(job) - HOUR
     await client.cancel_order(job)
-    market.clock.now += 2 * HOUR
+    marketplace.clock.now += 2 * HOUR
 
     assert get_error(await operator.save_work_record(job)) == (409, "invalid_order_state")
 
@@ -108,14 +108,14 @@ async def test_entry_edited_since_the_client_read_it_is_not_confirmed(
 
 
 async def test_entry_and_confirmation_each_notify_the_other_party_once(
-    market, client, operator, job, record
+    marketplace, client, operator, job, record
 ):
     await operator.save_work_record(job)
     await client.confirm_work_record(job, record)
     await client.confirm_work_record(job, record)
 
-    assert await market.count_pushes(client, "work_record_entered") == 1
-    assert await market.count_pushes(operator, "work_record_confirmed") == 1
+    assert await marketplace.count_pushes(client, "work_record_entered") == 1
+    assert await marketplace.count_pushes(operator, "work_record_confirmed") == 1
 
 
 @pytest.mark.usefixtures("record")
@@ -128,8 +128,10 @@ async def test_operator_cannot_confirm(operator, job, record):
     assert get_error(await operator.confirm_work_record(job, record)) == FORBIDDEN
 
 
-async def test_entries_survive_a_block_and_a_cancellation(market, client, operator, job, record):
-    market.clock.now += HOUR
+async def test_entries_survive_a_block_and_a_cancellation(
+    marketplace, client, operator, job, record
+):
+    marketplace.clock.now += HOUR
     await client.block_user(operator)
 
     get_json(await client.cancel_order(job))

@@ -1,6 +1,6 @@
 """Two API processes and two workers, on one database and one Redis.
 
-`market` here replaces the in-process one, so `client` and `operator` call the first API process.
+`marketplace` replaces the in-process one, so `client` and `operator` call the first API.
 """
 
 from contextlib import AsyncExitStack
@@ -38,18 +38,18 @@ def count_unhandled_errors(process):
 
 
 @pytest.fixture
-async def market(cluster, apis, workers):
+async def marketplace(cluster, apis, workers):
     """An empty marketplace. Whatever the previous test stopped is running again."""
     await cluster.start()
-    async with open_cluster_marketplace(cluster, apis[0]) as market:
+    async with open_cluster_marketplace(cluster, apis[0]) as marketplace:
         error_count = sum(map(count_unhandled_errors, apis))
-        yield market
+        yield marketplace
         assert sum(map(count_unhandled_errors, apis)) <= error_count
         cluster.services.reset()
         await cluster.start()
-        await market.end_push_delays()
-        await market.wait_until_outbox_is_empty()
-        await wait_until(market.try_to_delete_all_rows)
+        await marketplace.end_push_delays()
+        await marketplace.wait_until_outbox_is_empty()
+        await wait_until(marketplace.try_to_delete_all_rows)
         cluster.services.reset()
 
 
@@ -60,9 +60,9 @@ async def second_http_client(apis):
 
 
 @pytest.fixture
-async def socket_factories(cluster, market, apis):
+async def socket_factories(cluster, marketplace, apis):
     """One factory for each API process."""
-    factories = [SocketFactory(market, api.url) for api in apis]
+    factories = [SocketFactory(marketplace, api.url) for api in apis]
     for factory in factories:
         # A process subscribes to Redis at its first connection, even a refused one.
         await factory.attempt_connection(None)
@@ -78,7 +78,7 @@ def sockets(socket_factories):
 
 
 @pytest.fixture
-async def start_extra_api(cluster, market):
+async def start_extra_api(cluster, marketplace):
     """Return a function that starts an API process with other settings, and gives its client."""
     async with AsyncExitStack() as stack:
 

@@ -29,7 +29,7 @@ def get_acknowledged_json(response, expected_status):
 
 @dataclass
 class UserPair:
-    market: object
+    marketplace: object
     sockets: object
     client: object
     operator: object
@@ -40,7 +40,9 @@ class UserPair:
     message_texts: set = field(default_factory=set)
 
     async def post_and_bid(self):
-        order = get_acknowledged_json(await self.market.submit_order(self.client, "monthly"), 201)
+        order = get_acknowledged_json(
+            await self.marketplace.submit_order(self.client, "monthly"), 201
+        )
         self.order_ids.add(order["id"])
         get_acknowledged_json(await self.operator.submit_bid(order), 200)
         self.bid_order_ids.add(order["id"])
@@ -66,9 +68,9 @@ class UserPair:
             await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def list_lost_writes(self):
-        orders = await self.market.execute_sql("SELECT id::text FROM orders")
-        bids = await self.market.execute_sql("SELECT order_id::text FROM bids")
-        messages = await self.market.execute_sql("SELECT text FROM messages")
+        orders = await self.marketplace.execute_sql("SELECT id::text FROM orders")
+        bids = await self.marketplace.execute_sql("SELECT order_id::text FROM bids")
+        messages = await self.marketplace.execute_sql("SELECT text FROM messages")
         return [
             *self.order_ids - {row.id for row in orders},
             *self.bid_order_ids - {row.order_id for row in bids},
@@ -109,15 +111,20 @@ class Load:
         return [push for pair in self.pairs for push in pair.list_lost_pushes(cluster)]
 
 
-async def create_user_pair(market, sockets):
-    client, operator = await market.create_client(), await market.create_operator(tier="vip")
-    return UserPair(market, sockets, client, operator, await market.create_job(client, operator))
+async def create_user_pair(marketplace, sockets):
+    client, operator = (
+        await marketplace.create_client(),
+        await marketplace.create_operator(tier="vip"),
+    )
+    return UserPair(
+        marketplace, sockets, client, operator, await marketplace.create_job(client, operator)
+    )
 
 
 @asynccontextmanager
-async def run_load(market, sockets):
+async def run_load(marketplace, sockets):
     """Writes are acknowledged both before the block begins and after it ends."""
-    load = Load([await create_user_pair(market, sockets) for _ in range(USER_PAIR_COUNT)])
+    load = Load([await create_user_pair(marketplace, sockets) for _ in range(USER_PAIR_COUNT)])
     stop_event = asyncio.Event()
     async with asyncio.TaskGroup() as tasks:
         for pair in load.pairs:

@@ -10,18 +10,18 @@ pytestmark = USES_MANY_CONNECTIONS
 
 
 @pytest.fixture
-def assert_nothing_is_lost(cluster, market):
+def assert_nothing_is_lost(cluster, marketplace):
     async def check_load(load):
-        await market.end_push_delays()
-        await market.wait_until_outbox_is_empty()
+        await marketplace.end_push_delays()
+        await marketplace.wait_until_outbox_is_empty()
         assert await load.list_lost_writes() == []
         assert load.list_lost_pushes(cluster) == []
 
     return check_load
 
 
-async def test_api_is_killed_under_load(market, sockets, apis, assert_nothing_is_lost):
-    async with run_load(market, sockets) as load:
+async def test_api_is_killed_under_load(marketplace, sockets, apis, assert_nothing_is_lost):
+    async with run_load(marketplace, sockets) as load:
         apis[0].kill()
         await apis[0].start()
 
@@ -29,11 +29,11 @@ async def test_api_is_killed_under_load(market, sockets, apis, assert_nothing_is
 
 
 async def test_both_workers_are_killed_while_they_send_pushes(
-    cluster, market, sockets, workers, assert_nothing_is_lost
+    cluster, marketplace, sockets, workers, assert_nothing_is_lost
 ):
     gateway = cluster.services.push_gateway
 
-    async with run_load(market, sockets) as load:
+    async with run_load(marketplace, sockets) as load:
         gateway.hang()
         await wait_until(lambda: gateway.pending_count >= 10)
         for worker in workers:
@@ -45,10 +45,12 @@ async def test_both_workers_are_killed_while_they_send_pushes(
     await assert_nothing_is_lost(load)
 
 
-async def test_database_connections_are_dropped_under_load(market, sockets, assert_nothing_is_lost):
-    async with run_load(market, sockets) as load:
+async def test_database_connections_are_dropped_under_load(
+    marketplace, sockets, assert_nothing_is_lost
+):
+    async with run_load(marketplace, sockets) as load:
         for _ in range(3):
-            await market.drop_connections()
+            await marketplace.drop_connections()
             await load.wait_for_progress()
 
     await assert_nothing_is_lost(load)

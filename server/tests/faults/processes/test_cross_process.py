@@ -15,9 +15,9 @@ pytestmark = USES_MANY_CONNECTIONS
 
 
 async def test_messages_cross_processes_once_and_in_order(
-    market, socket_factories, client, operator
+    marketplace, socket_factories, client, operator
 ):
-    job = await market.create_job(client, operator)
+    job = await marketplace.create_job(client, operator)
     sender = await socket_factories[0].connect_to_thread(client, job)
     recipient = await socket_factories[1].connect_to_thread(operator, job)
     texts = [f"메시지 {index}" for index in range(20)]
@@ -30,9 +30,9 @@ async def test_messages_cross_processes_once_and_in_order(
 
 
 async def test_accept_reaches_the_posters_socket_in_the_other_process(
-    market, socket_factories, client, operator
+    marketplace, socket_factories, client, operator
 ):
-    order = await market.post_order(client)
+    order = await marketplace.post_order(client)
     socket = await socket_factories[1].connect_user(client)
 
     job = get_json(await operator.accept_order(order))
@@ -42,73 +42,80 @@ async def test_accept_reaches_the_posters_socket_in_the_other_process(
 
 
 async def test_workers_event_reaches_the_sockets_of_both_processes(
-    market, socket_factories, client, operator
+    marketplace, socket_factories, client, operator
 ):
     sockets = [await factory.connect_user(client) for factory in socket_factories]
 
-    await market.create_job(client, operator)
+    await marketplace.create_job(client, operator)
 
     assert [await socket.wait_for_event("notification:new") for socket in sockets] == [{}, {}]
 
 
-async def test_sign_out_closes_the_socket_in_the_other_process(market, socket_factories, client):
+async def test_sign_out_closes_the_socket_in_the_other_process(
+    marketplace, socket_factories, client
+):
     socket = await socket_factories[1].connect_user(client)
 
     await client.sign_out()
 
     await socket.wait_until_disconnected()
-    assert await market.count_rows("socket_connections") == 0
+    assert await marketplace.count_rows("socket_connections") == 0
 
 
 async def test_accepts_spread_over_both_processes_have_one_winner(
-    market, second_http_client, client
+    marketplace, second_http_client, client
 ):
-    operators = await market.create_operators(10)
+    operators = await marketplace.create_operators(10)
     operators += [
-        route_actor(operator, second_http_client) for operator in await market.create_operators(10)
+        route_actor(operator, second_http_client)
+        for operator in await marketplace.create_operators(10)
     ]
-    order = await market.post_order(client)
+    order = await marketplace.post_order(client)
 
     responses = await asyncio.gather(*(operator.accept_order(order) for operator in operators))
 
     assert Counter(map(get_error, responses)) == {(200, None): 1, (409, "order_already_taken"): 19}
 
 
-async def start_workers_together(market, workers):
+async def start_workers_together(marketplace, workers):
     """Hold both workers at their first query of orders, then release them at once."""
-    async with market.runtime.engine.begin() as connection:
+    async with marketplace.runtime.engine.begin() as connection:
         await connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
         await connection.execute(text("LOCK TABLE orders"))
         await asyncio.gather(*(worker.start() for worker in workers))
-        await market.wait_for_rows(f"{COUNT_LOCK_WAITERS} HAVING count(*) > {PROCESS_POOL_SIZE}")
+        await marketplace.wait_for_rows(
+            f"{COUNT_LOCK_WAITERS} HAVING count(*) > {PROCESS_POOL_SIZE}"
+        )
 
 
 async def test_two_workers_apply_and_announce_each_transition_once(
-    cluster, market, workers, client
+    cluster, marketplace, workers, client
 ):
-    operator = await market.create_operator(tier="vip")
+    operator = await marketplace.create_operator(tier="vip")
     for worker in workers:
         worker.kill()
-    unfilled_orders = [await market.post_order(client) for _ in range(15)]
-    jobs = [await market.create_job(client, operator) for _ in range(15)]
+    unfilled_orders = [await marketplace.post_order(client) for _ in range(15)]
+    jobs = [await marketplace.create_job(client, operator) for _ in range(15)]
     for order in (*unfilled_orders, *jobs):
-        await market.move_order_back(order, (DAYS_AHEAD + 3) * DAY)
+        await marketplace.move_order_back(order, (DAYS_AHEAD + 3) * DAY)
 
-    await start_workers_together(market, workers)
+    await start_workers_together(marketplace, workers)
 
-    await market.wait_for_no_rows("SELECT FROM orders WHERE closed_at IS NULL")
-    await market.wait_until_outbox_is_empty()
+    await marketplace.wait_for_no_rows("SELECT FROM orders WHERE closed_at IS NULL")
+    await marketplace.wait_until_outbox_is_empty()
     for kind, orders in (("order_expired", unfilled_orders), ("order_completed", jobs)):
         order_ids = [push["data"]["orderId"] for push in list_pushes(cluster, client, kind)]
         assert sorted(order_ids) == sorted(order["id"] for order in orders)
-    assert await market.execute_sql("SELECT sum(job_count) FROM price_tallies") == [(len(jobs),)]
+    assert await marketplace.execute_sql("SELECT sum(job_count) FROM price_tallies") == [
+        (len(jobs),)
+    ]
 
 
-async def test_two_workers_send_a_broadcast_once_to_each_device(cluster, market, client):
-    operators = await market.create_operators(40)
-    orders = [await market.post_order(client) for _ in range(10)]
+async def test_two_workers_send_a_broadcast_once_to_each_device(cluster, marketplace, client):
+    operators = await marketplace.create_operators(40)
+    orders = [await marketplace.post_order(client) for _ in range(10)]
 
-    await market.wait_until_outbox_is_empty()
+    await marketplace.wait_until_outbox_is_empty()
 
     push_counts = {len(list_pushes(cluster, operator, "new_order")) for operator in operators}
     assert push_counts == {len(orders)}

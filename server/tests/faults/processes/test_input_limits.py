@@ -131,8 +131,8 @@ async def test_integer_too_long_to_parse_in_a_body(operator):
     assert get_error(response) == (422, "invalid_input")
 
 
-async def test_huge_integer_in_a_query_or_a_cursor(market, client, operator):
-    path = f"/threads/{(await market.create_job(client, operator))['threadId']}/messages"
+async def test_huge_integer_in_a_query_or_a_cursor(marketplace, client, operator):
+    path = f"/threads/{(await marketplace.create_job(client, operator))['threadId']}/messages"
 
     for value in HUGE_INTEGERS:
         cursor = base64.urlsafe_b64encode(json.dumps(value).encode()).decode()
@@ -163,8 +163,10 @@ async def test_page_size(operator):
     ],
     ids=["longest", "longest emoji", "too long", "NUL", "surrogate", "NUL in id", "huge integer"],
 )
-async def test_socket_payload(market, sockets, client, operator, event_name, fields, expected_code):
-    job = await market.create_job(client, operator)
+async def test_socket_payload(
+    marketplace, sockets, client, operator, event_name, fields, expected_code
+):
+    job = await marketplace.create_job(client, operator)
     socket = await sockets.connect_user(client)
 
     acknowledgement = await socket.call_event(event_name, {"threadId": job["threadId"], **fields})

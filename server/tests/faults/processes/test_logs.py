@@ -28,9 +28,9 @@ def find_request_entries(api, response):
     return [entry for entry in api.read_log_entries() if entry.get("request_id") == request_id]
 
 
-async def request_code(market, channel, destination):
+async def request_code(marketplace, channel, destination):
     body = {"channel": channel, "destination": destination}
-    return await market.http_client.post("/auth/codes", json=body)
+    return await marketplace.http_client.post("/auth/codes", json=body)
 
 
 async def test_request_has_one_line_with_the_id_of_its_response(apis, client):
@@ -40,16 +40,16 @@ async def test_request_has_one_line_with_the_id_of_its_response(apis, client):
     assert (entry["method"], entry["path"], entry["status"]) == ("GET", "/addresses/geocode", 200)
 
 
-async def test_error_line_carries_the_id_of_its_request(cluster, market, apis):
+async def test_error_line_carries_the_id_of_its_request(cluster, marketplace, apis):
     cluster.services.smtp_server.is_failing = True
 
-    response = await request_code(market, "email", EMAIL_ADDRESS)
+    response = await request_code(marketplace, "email", EMAIL_ADDRESS)
 
     events = [entry["event"] for entry in find_request_entries(apis[0], response)]
     assert events == ["code_delivery_failed", "request"]
 
 
-@pytest.mark.usefixtures("market")
+@pytest.mark.usefixtures("marketplace")
 async def test_every_line_is_json_with_a_level_and_a_time(cluster):
     entries = [entry for process in cluster.processes for entry in process.read_log_entries()]
 
@@ -57,18 +57,18 @@ async def test_every_line_is_json_with_a_level_and_a_time(cluster):
     assert [entry for entry in entries if not {"event", "level", "timestamp"} <= entry.keys()] == []
 
 
-async def test_sign_in_chat_and_push_log_no_secret(cluster, market, apis, sockets, operator):
-    challenge = get_json(await request_code(market, "sms", PHONE_NUMBER))
+async def test_sign_in_chat_and_push_log_no_secret(cluster, marketplace, apis, sockets, operator):
+    challenge = get_json(await request_code(marketplace, "sms", PHONE_NUMBER))
     [code] = re.findall(r"\d{6}", cluster.services.sms_gateway.requests[-1].payload["text"])
     session = get_json(
-        await market.http_client.post("/auth/sessions", json=challenge | {"code": code})
+        await marketplace.http_client.post("/auth/sessions", json=challenge | {"code": code})
     )
-    user = Actor(market.http_client, session["user"]["id"], session["token"])
+    user = Actor(marketplace.http_client, session["user"]["id"], session["token"])
     await user.update_account(displayName="김소장")
-    job = await market.create_job(user, operator)
+    job = await marketplace.create_job(user, operator)
     socket = await sockets.connect_to_thread(user, job)
     await socket.send_message(job, f"전화 {PHONE_NUMBER}")
-    await market.wait_until_outbox_is_empty()
+    await marketplace.wait_until_outbox_is_empty()
 
     secrets = (user.token, operator.device_token, *PHONE_SPELLINGS)
     assert find_logged_values(cluster.processes, secrets) == []
@@ -76,16 +76,16 @@ async def test_sign_in_chat_and_push_log_no_secret(cluster, market, apis, socket
     assert [api for api in apis if re.search(rf"\b{code}\b", api.read_output())] == []
 
 
-async def test_failing_services_log_no_recipient(cluster, market, client, operator):
+async def test_failing_services_log_no_recipient(cluster, marketplace, client, operator):
     services = cluster.services
     for service in (services.smtp_server, services.sms_gateway, services.push_gateway):
         service.is_failing = True
 
-    await request_code(market, "email", EMAIL_ADDRESS)
-    await request_code(market, "sms", PHONE_NUMBER)
-    await market.post_order(client)
+    await request_code(marketplace, "email", EMAIL_ADDRESS)
+    await request_code(marketplace, "sms", PHONE_NUMBER)
+    await marketplace.post_order(client)
 
-    await market.wait_for_rows(
+    await marketplace.wait_for_rows(
         "SELECT FROM push_deliveries WHERE attempt_count = 1"
         " AND available_at < now() + interval '6 seconds'"
     )
@@ -94,15 +94,15 @@ async def test_failing_services_log_no_recipient(cluster, market, client, operat
 
 
 @pytest.fixture
-async def rejecting_constraints(market):
+async def rejecting_constraints(marketplace):
     """Make PostgreSQL raise errors whose detail quotes the whole rejected row."""
     for table, column in (("users", "phone"), ("messages", "text")):
-        await market.execute_sql(
+        await marketplace.execute_sql(
             f"ALTER TABLE {table} ADD CONSTRAINT rejects CHECK ({column} = '')"
         )
     yield
     for table in ("users", "messages"):
-        await market.execute_sql(f"ALTER TABLE {table} DROP CONSTRAINT rejects")
+        await marketplace.execute_sql(f"ALTER TABLE {table} DROP CONSTRAINT rejects")
 
 
 @pytest.mark.usefixtures("rejecting_constraints")
@@ -118,11 +118,11 @@ async def test_database_error_is_logged_without_the_rows_values(start_extra_api,
 
 @pytest.mark.usefixtures("rejecting_constraints")
 async def test_failed_socket_event_is_logged_with_an_id_and_without_its_text(
-    market, start_extra_api, client, operator
+    marketplace, start_extra_api, client, operator
 ):
     api, _ = await start_extra_api()
-    job = await market.create_job(client, operator)
-    sockets = SocketFactory(market, api.url)
+    job = await marketplace.create_job(client, operator)
+    sockets = SocketFactory(marketplace, api.url)
 
     await (await sockets.connect_user(client)).send_message(job, f"전화\n{PHONE_NUMBER}")
 

@@ -35,7 +35,7 @@ def limited_apis(cluster):
 
 
 @pytest.fixture
-async def http_clients(limited_apis, market):
+async def http_clients(limited_apis, marketplace):
     async with (
         create_http_client(limited_apis[0]) as first,
         create_http_client(limited_apis[1]) as second,
@@ -70,19 +70,19 @@ async def test_writes_per_account(http_clients, client):
     assert (await callers[0].get("/me")).status_code == 200
 
 
-async def test_orders_per_account(market, http_clients, client):
+async def test_orders_per_account(marketplace, http_clients, client):
     callers = [route_actor(client, http_client) for http_client in http_clients]
     limit = DEFAULT_LIMITS["orders_per_hour"]
 
     statuses = await count_statuses(
-        callers, limit + 3, lambda caller, _: market.submit_order(caller)
+        callers, limit + 3, lambda caller, _: marketplace.submit_order(caller)
     )
 
     assert statuses == {201: limit, 429: 3}
 
 
-async def test_socket_events_per_account(market, limited_apis, client):
-    factories = [SocketFactory(market, api.url) for api in limited_apis]
+async def test_socket_events_per_account(marketplace, limited_apis, client):
+    factories = [SocketFactory(marketplace, api.url) for api in limited_apis]
     sockets = [await factory.connect_user(client) for factory in factories]
     limit = DEFAULT_LIMITS["socket_events_per_minute"]
 

@@ -28,20 +28,22 @@ def freeze_redis(cluster):
 
 
 @pytest.mark.parametrize("stop_redis", [kill_redis, freeze_redis])
-async def test_orders_are_dispatched_and_pushed_without_redis(cluster, market, client, stop_redis):
-    operator = await market.create_operator(tier="vip")
+async def test_orders_are_dispatched_and_pushed_without_redis(
+    cluster, marketplace, client, stop_redis
+):
+    operator = await marketplace.create_operator(tier="vip")
 
     with stop_redis(cluster):
-        jobs = [await market.create_job(client, operator, "monthly") for _ in range(5)]
-        await market.wait_until_outbox_is_empty()
+        jobs = [await marketplace.create_job(client, operator, "monthly") for _ in range(5)]
+        await marketplace.wait_until_outbox_is_empty()
 
     assert len(list_pushes(cluster, operator, "bid_won")) == len(jobs)
 
 
 async def test_chat_within_one_process_works_while_redis_hangs(
-    cluster, market, sockets, client, operator
+    cluster, marketplace, sockets, client, operator
 ):
-    job = await market.create_job(client, operator)
+    job = await marketplace.create_job(client, operator)
     sender = await sockets.connect_to_thread(client, job)
     recipient = await sockets.connect_to_thread(operator, job)
 
@@ -53,9 +55,9 @@ async def test_chat_within_one_process_works_while_redis_hangs(
 
 
 async def test_events_cross_processes_again_after_a_redis_restart(
-    cluster, market, apis, socket_factories, client, operator
+    cluster, marketplace, apis, socket_factories, client, operator
 ):
-    job = await market.create_job(client, operator)
+    job = await marketplace.create_job(client, operator)
     sender = await socket_factories[0].connect_to_thread(client, job)
     recipient = await socket_factories[1].connect_to_thread(operator, job)
     cluster.redis.kill()

@@ -14,23 +14,25 @@ RETENTION_PERIODS = (
 )
 
 
-async def set_ages(market, margin):
+async def set_ages(marketplace, margin):
     """Make every row older than its retention period by `margin`."""
     for table, column, period in RETENTION_PERIODS:
-        await market.execute_sql(
+        await marketplace.execute_sql(
             f"UPDATE {table} SET {column} = now() - interval '{period}' - interval '{margin}'"
         )
 
 
-async def fill_tables(market):
-    await market.create_job(await market.create_client(), await market.create_operator())
+async def fill_tables(marketplace):
+    await marketplace.create_job(
+        await marketplace.create_client(), await marketplace.create_operator()
+    )
     body = {"channel": "email", "destination": "kim@example.com"}
-    await market.http_client.post("/auth/codes", json=body)
-    await market.wait_until_outbox_is_empty()
+    await marketplace.http_client.post("/auth/codes", json=body)
+    await marketplace.wait_until_outbox_is_empty()
 
 
-async def count_table_rows(market):
-    return {table: await market.count_rows(table) for table, _, _ in RETENTION_PERIODS}
+async def count_table_rows(marketplace):
+    return {table: await marketplace.count_rows(table) for table, _, _ in RETENTION_PERIODS}
 
 
 async def restart_worker(worker):
@@ -39,29 +41,34 @@ async def restart_worker(worker):
     await worker.start()
 
 
-async def test_rows_past_their_period_are_deleted(market, workers):
-    await fill_tables(market)
-    assert 0 not in (await count_table_rows(market)).values()
-    await set_ages(market, "1 minute")
+async def test_rows_past_their_period_are_deleted(marketplace, workers):
+    await fill_tables(marketplace)
+    assert 0 not in (await count_table_rows(marketplace)).values()
+    await set_ages(marketplace, "1 minute")
 
     await restart_worker(workers[0])
 
     # Sessions are the job's last step.
-    await market.wait_for_no_rows("SELECT FROM auth_sessions")
-    assert set((await count_table_rows(market)).values()) == {0}
-    assert (await market.count_rows("device_tokens"), await market.count_rows("orders")) == (0, 1)
+    await marketplace.wait_for_no_rows("SELECT FROM auth_sessions")
+    assert set((await count_table_rows(marketplace)).values()) == {0}
+    assert (
+        await marketplace.count_rows("device_tokens"),
+        await marketplace.count_rows("orders"),
+    ) == (0, 1)
 
 
-async def test_rows_within_their_period_are_kept(market, workers):
-    await fill_tables(market)
-    await set_ages(market, "-10 minutes")
-    expected_counts = await count_table_rows(market)
-    marker = await market.create_client()
-    await market.execute_sql(
+async def test_rows_within_their_period_are_kept(marketplace, workers):
+    await fill_tables(marketplace)
+    await set_ages(marketplace, "-10 minutes")
+    expected_counts = await count_table_rows(marketplace)
+    marker = await marketplace.create_client()
+    await marketplace.execute_sql(
         "UPDATE auth_sessions SET expires_at = now() WHERE user_id = :id", id=marker.id
     )
 
     await restart_worker(workers[0])
 
-    await market.wait_for_no_rows("SELECT FROM auth_sessions WHERE user_id = :id", id=marker.id)
-    assert await count_table_rows(market) == expected_counts
+    await marketplace.wait_for_no_rows(
+        "SELECT FROM auth_sessions WHERE user_id = :id", id=marker.id
+    )
+    assert await count_table_rows(marketplace) == expected_counts

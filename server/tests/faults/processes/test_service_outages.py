@@ -58,10 +58,10 @@ def service(cluster, call):
     return getattr(cluster.services, call.service_name)
 
 
-async def assert_no_transaction_waits_for(market, service):
+async def assert_no_transaction_waits_for(marketplace, service):
     """The workers' polling opens short transactions, so wait for an instant without any."""
     await wait_until(lambda: service.pending_count)
-    await market.wait_for_no_rows(SELECT_OPEN_TRANSACTIONS)
+    await marketplace.wait_for_no_rows(SELECT_OPEN_TRANSACTIONS)
     assert service.pending_count > 0
 
 
@@ -82,50 +82,50 @@ async def test_hanging_services_time_out_with_a_clear_error(cluster, start_extra
     assert results == [(503, call.error_code) for call in CALLS]
 
 
-async def test_no_transaction_is_open_while_a_service_hangs(market, service, call, operator):
+async def test_no_transaction_is_open_while_a_service_hangs(marketplace, service, call, operator):
     service.hang()
 
     request = asyncio.create_task(operator.post(call.path, call.body))
 
-    await assert_no_transaction_waits_for(market, service)
+    await assert_no_transaction_waits_for(marketplace, service)
     service.recover()
     assert (await request).status_code == 200
 
 
 async def test_no_transaction_is_open_while_a_renewal_check_hangs(
-    cluster, market, workers, operator
+    cluster, marketplace, workers, operator
 ):
-    await operator.submit_receipt(market.issue_receipt("lite"))
+    await operator.submit_receipt(marketplace.issue_receipt("lite"))
     workers[0].kill()
-    await market.execute_sql("UPDATE receipts SET next_check_at = now()")
+    await marketplace.execute_sql("UPDATE receipts SET next_check_at = now()")
     cluster.services.receipt_verifier.hang()
 
     # A worker runs every job when it starts.
     await workers[0].start()
 
-    await assert_no_transaction_waits_for(market, cluster.services.receipt_verifier)
+    await assert_no_transaction_waits_for(marketplace, cluster.services.receipt_verifier)
 
 
 async def test_hanging_push_gateway_affects_no_caller_and_holds_no_transaction(
-    cluster, market, client, operator
+    cluster, marketplace, client, operator
 ):
     cluster.services.push_gateway.hang()
 
-    job = await market.create_job(client, operator)
+    job = await marketplace.create_job(client, operator)
 
     assert job["state"] == "assigned"
-    await assert_no_transaction_waits_for(market, cluster.services.push_gateway)
+    await assert_no_transaction_waits_for(marketplace, cluster.services.push_gateway)
 
 
 async def test_push_that_the_gateway_refused_is_delivered_once_after_it_recovers(
-    cluster, market, client, operator
+    cluster, marketplace, client, operator
 ):
     gateway = cluster.services.push_gateway
     gateway.is_failing = True
-    await market.post_order(client)
+    await marketplace.post_order(client)
     await wait_until(lambda: gateway.refused_count)
 
     gateway.recover()
 
-    await market.wait_until_outbox_is_empty()
+    await marketplace.wait_until_outbox_is_empty()
     assert len(list_pushes(cluster, operator, "new_order")) == 1

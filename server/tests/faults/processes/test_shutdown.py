@@ -31,18 +31,18 @@ async def stop_processes(processes, signal_number=signal.SIGTERM):
     return statuses, errors
 
 
-@pytest.mark.usefixtures("market")
+@pytest.mark.usefixtures("marketplace")
 @pytest.mark.parametrize("signal_number", [signal.SIGTERM, signal.SIGINT])
 async def test_idle_processes_exit_cleanly(apis, workers, signal_number):
     assert await stop_processes([apis[1], workers[1]], signal_number) == ([0, 0], [])
 
 
 async def test_api_finishes_a_running_request_and_accepts_no_new_one(
-    cluster, market, apis, operator
+    cluster, marketplace, apis, operator
 ):
     verifier = cluster.services.receipt_verifier
     verifier.hang()
-    request = asyncio.create_task(operator.submit_receipt(market.issue_receipt("vip")))
+    request = asyncio.create_task(operator.submit_receipt(marketplace.issue_receipt("vip")))
     await wait_until(lambda: verifier.pending_count)
 
     apis[0].send_signal(signal.SIGTERM)
@@ -52,7 +52,9 @@ async def test_api_finishes_a_running_request_and_accepts_no_new_one(
     assert ((await request).json()["tier"], await apis[0].wait_for_exit()) == ("vip", 0)
 
 
-async def test_api_closes_its_sockets_so_that_the_app_reconnects(market, apis, sockets, client):
+async def test_api_closes_its_sockets_so_that_the_app_reconnects(
+    marketplace, apis, sockets, client
+):
     socket = await sockets.connect_user(client)
     reasons = []
     socket.client.on("disconnect", lambda reason: reasons.append(reason))
@@ -62,15 +64,15 @@ async def test_api_closes_its_sockets_so_that_the_app_reconnects(market, apis, s
     await socket.wait_until_disconnected()
     # A Socket.IO client does not reconnect after the reason "server disconnect".
     assert (result, reasons) == (([0], []), ["transport error"])
-    assert await market.count_rows("socket_connections") == 0
+    assert await marketplace.count_rows("socket_connections") == 0
 
 
 async def test_worker_finishes_the_pushes_that_it_is_sending(
-    cluster, market, workers, client, operator
+    cluster, marketplace, workers, client, operator
 ):
     gateway = cluster.services.push_gateway
     gateway.hang()
-    await market.post_order(client)
+    await marketplace.post_order(client)
     await wait_until(lambda: gateway.pending_count)
 
     stopping = asyncio.create_task(stop_processes(workers))
@@ -79,27 +81,27 @@ async def test_worker_finishes_the_pushes_that_it_is_sending(
 
     assert await stopping == ([0, 0], [])
     assert len(list_pushes(cluster, operator, "new_order")) == 1
-    assert await market.count_rows("push_deliveries") == 0
+    assert await marketplace.count_rows("push_deliveries") == 0
 
 
 async def test_worker_stops_in_the_middle_of_a_job_without_applying_part_of_it(
-    market, workers, client
+    marketplace, workers, client
 ):
     for worker in workers:
         worker.kill()
-    order = await market.post_order(client)
-    await market.execute_sql("DELETE FROM outbox_events")
-    await market.move_order_back(order, (DAYS_AHEAD + 1) * DAY)
+    order = await marketplace.post_order(client)
+    await marketplace.execute_sql("DELETE FROM outbox_events")
+    await marketplace.move_order_back(order, (DAYS_AHEAD + 1) * DAY)
 
-    async with market.runtime.engine.begin() as connection:
+    async with marketplace.runtime.engine.begin() as connection:
         await connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
         # Expiry updates the order, and then its bids.
         await connection.execute(text("LOCK TABLE bids IN SHARE MODE"))
         await workers[0].start()
-        await market.wait_for_rows(
+        await marketplace.wait_for_rows(
             f"{COUNT_LOCK_WAITERS} AND query LIKE 'UPDATE bids%' HAVING count(*) > 0"
         )
         result = await stop_processes(workers[:1])
 
     assert result == ([0], [])
-    assert await market.execute_sql("SELECT state FROM orders") == [("open",)]
+    assert await marketplace.execute_sql("SELECT state FROM orders") == [("open",)]
