@@ -2,11 +2,11 @@
 
 from array import array
 from bisect import bisect_left
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
 from hansap.addresses.areas import Area
+from hansap.addresses.packed_names import PackedNames
 
 
 class NumberRange(NamedTuple):
@@ -24,29 +24,31 @@ class RoadIndex:
 
     def __init__(self, rows: Iterable[Sequence[str]], areas: Sequence[Area]) -> None:
         """`rows` holds (road, first_number, last_number, area_index), sorted by road."""
-        self._names: list[str] = []
+        self._areas = areas
         # The ranges of self._names[i] are at self._offsets[i] up to self._offsets[i + 1].
         self._offsets = array("I")
-        self._first_numbers = array("I")
-        self._last_numbers = array("I")
-        self._areas: list[Area] = []
-        self._names_by_region: dict[str, list[str]] = defaultdict(list)
+        self._first_numbers = array("H")
+        self._last_numbers = array("H")
+        self._area_indexes = array("H")
 
-        region_names = [self._names_by_region[area.region_address] for area in areas]
-        name = ""
-        for road, first_number, last_number, area_column in rows:
-            if road != name:
-                name = road
-                self._names.append(name)
-                self._offsets.append(len(self._areas))
-            area_index = int(area_column)
-            self._first_numbers.append(int(first_number))
-            self._last_numbers.append(int(last_number))
-            self._areas.append(areas[area_index])
-            names = region_names[area_index]
+        names: list[str] = []
+        names_by_region: dict[str, list[str]] = {area.region_address: [] for area in areas}
+        for name, first_number, last_number, area_index in rows:
             if not names or names[-1] != name:
                 names.append(name)
-        self._offsets.append(len(self._areas))
+                self._offsets.append(len(self._area_indexes))
+            self._first_numbers.append(int(first_number))
+            self._last_numbers.append(int(last_number))
+            self._area_indexes.append(int(area_index))
+            region_names = names_by_region[areas[int(area_index)].region_address]
+            if not region_names or region_names[-1] != name:
+                region_names.append(names[-1])
+        self._offsets.append(len(self._area_indexes))
+
+        self._names = PackedNames(names)
+        self._names_by_region = {
+            region: PackedNames(region_names) for region, region_names in names_by_region.items()
+        }
 
     def __contains__(self, name: str) -> bool:
         return self._find_index(name) is not None
@@ -57,7 +59,9 @@ class RoadIndex:
         if index is None:
             return []
         return [
-            NumberRange(self._first_numbers[i], self._last_numbers[i], self._areas[i])
+            NumberRange(
+                self._first_numbers[i], self._last_numbers[i], self._areas[self._area_indexes[i]]
+            )
             for i in range(self._offsets[index], self._offsets[index + 1])
         ]
 
