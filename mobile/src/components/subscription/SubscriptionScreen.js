@@ -23,6 +23,23 @@ import { useBilling } from './useBilling'
 
 const NEXT_TIERS = { free: 'lite', lite: 'vip', vip: 'vip' }
 
+/** One segment per accept or bid that the plan allows. */
+function UsageBar({ usedCount, limit }) {
+  return (
+    <Row gap="xs">
+      {Array.from({ length: limit }, (_, index) => (
+        <Column key={index} isFlexible>
+          <ProgressBar
+            fraction={index < usedCount ? 1 : 0}
+            color={colors.text}
+            trackColor={colors.inputBorder}
+          />
+        </Column>
+      ))}
+    </Row>
+  )
+}
+
 function Usage({ subscription, isResuming }) {
   const { t } = useTranslation()
   const { monthlyActionCount, actionLimit, tierExpiresAt } = subscription
@@ -38,13 +55,7 @@ function Usage({ subscription, isResuming }) {
           {t('subscription.paidUntil', { date: formatInstant(tierExpiresAt, 'day') })}
         </MutedText>
       )}
-      {actionLimit !== null && (
-        <ProgressBar
-          fraction={monthlyActionCount / actionLimit}
-          color={colors.text}
-          trackColor={colors.inputBorder}
-        />
-      )}
+      {actionLimit !== null && <UsageBar usedCount={monthlyActionCount} limit={actionLimit} />}
     </Column>
   )
 }
