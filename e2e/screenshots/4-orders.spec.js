@@ -155,6 +155,11 @@ defineScreenshot('bid-lost', openOrder('operator', createLostBid))
 
 defineScreenshot('monthly-bids', openOrder('client', createMonthlyOrder))
 defineScreenshot('monthly-bid-placed', openOrder('operator', createMonthlyOrder))
+defineScreenshot(
+  'monthly-bid-sheet',
+  openOrder('operator', createMonthlyOrder),
+  createPressStep('bids.edit'),
+)
 
 defineScreenshot('job-client', openOrder('client', createAssignedJob))
 defineScreenshot('job-operator', openOrder('operator', createAssignedJob))

@@ -57,9 +57,11 @@ export function formatSchedule({ workDate, endDate, startTime }) {
     const rangePattern = [workDate, endDate].every(isInCurrentYear) ? 'day' : 'dayWithYear'
     return `${formatDate(workDate, rangePattern)} – ${formatDate(endDate, rangePattern)}`
   }
+  const time = formatTimeOfDay(startTime)
+  const relativeDay = getRelativeDayName(workDate)
+  if (relativeDay) return `${relativeDay} ${time}`
   const patternName = isInCurrentYear(workDate) ? 'dayWithWeekday' : 'dayWithYear'
-  const day = getRelativeDayName(workDate) ?? formatDate(workDate, patternName)
-  return `${day} ${formatTimeOfDay(startTime)}`
+  return i18n.t('dates.schedule', { date: formatDate(workDate, patternName), time })
 }
 
 /** Like `formatSchedule`, but always with the calendar date and the start time. */

@@ -21,8 +21,8 @@ afterEach(() => i18n.changeLanguage('en'))
 test.each([
   ['2026-03-10T23:59:59+09:00', 'Tomorrow 7:00 AM'],
   ['2026-03-11T00:00:00+09:00', 'Today 7:00 AM'],
-  ['2026-03-09T12:00:00+09:00', 'Wed, Mar 11 7:00 AM'],
-  ['2025-12-01T12:00:00+09:00', 'Mar 11, 2026 7:00 AM'],
+  ['2026-03-09T12:00:00+09:00', 'Wed, Mar 11, 7:00 AM'],
+  ['2025-12-01T12:00:00+09:00', 'Mar 11, 2026, 7:00 AM'],
 ])('at %s the schedule reads "%s"', (serverTime, expectedText) => {
   syncServerClock(serverTime)
   expect(formatSchedule(order)).toBe(expectedText)

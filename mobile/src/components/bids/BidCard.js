@@ -7,7 +7,7 @@ import { Button } from '@/src/components/common/Button'
 import { Card } from '@/src/components/common/Card'
 import { Column, Row } from '@/src/components/common/Layout'
 import { StatRow } from '@/src/components/common/StatRow'
-import { Text } from '@/src/components/common/Text'
+import { MutedText, Text } from '@/src/components/common/Text'
 import { getCancellationStat, getStarsStat } from '@/src/components/profiles/formatReputation'
 import { UserLink } from '@/src/components/profiles/UserLink'
 import { formatDistance, formatWon } from '@/src/utils/formatNumbers'
@@ -22,7 +22,14 @@ function formatEquipment(equipment, bucketClass, t) {
   return t('equipment.andMore', { name, count: equipment.length - 1 })
 }
 
-export const BidCard = memo(function BidCard({ bid, sort, bucketClass, isLowest, onChoose }) {
+export const BidCard = memo(function BidCard({
+  bid,
+  sort,
+  bucketClass,
+  pricePeriod,
+  isLowest,
+  onChoose,
+}) {
   const { t } = useTranslation()
   const { operator } = bid
   const experienceStat = {
@@ -49,7 +56,10 @@ export const BidCard = memo(function BidCard({ bid, sort, bucketClass, isLowest,
       <Row isSpread wraps>
         <Column style={styles.amount}>
           {isLowest && <Badge tone="warning" label={t('bids.lowest')} />}
-          <Text variant="title">{formatWon(bid.amountKrw)}</Text>
+          <Row gap="xs" wraps>
+            <Text variant="title">{formatWon(bid.amountKrw)}</Text>
+            <MutedText>{pricePeriod}</MutedText>
+          </Row>
         </Column>
         <Button
           label={t('bids.choose')}
@@ -66,6 +76,6 @@ export const BidCard = memo(function BidCard({ bid, sort, bucketClass, isLowest,
 })
 
 const styles = StyleSheet.create({
-  amount: { alignItems: 'flex-start' },
+  amount: { flexShrink: 1, alignItems: 'flex-start' },
   button: { minWidth: 88, marginLeft: 'auto' },
 })

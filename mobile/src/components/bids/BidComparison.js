@@ -9,6 +9,7 @@ import { ListRow, RowGroup } from '@/src/components/common/ListRow'
 import { PagedList } from '@/src/components/common/PagedList'
 import { Heading } from '@/src/components/common/Text'
 import { usePagedScreenQuery } from '@/src/hooks/useScreenQuery'
+import { formatPricePeriod } from '@/src/utils/formatOrders'
 import { BidCard } from './BidCard'
 import { ChooseBidSheet } from './ChooseBidSheet'
 
@@ -71,6 +72,7 @@ export function BidComparison({ order, orderCards, onRefreshOrder }) {
             bid={item}
             sort={sort}
             bucketClass={order.bucketClass}
+            pricePeriod={formatPricePeriod(order)}
             isLowest={item.amountKrw === lowestAmountKrw}
             onChoose={setChosenBid}
           />

@@ -8,7 +8,7 @@ import { colors, spacing } from '@/src/config/theme'
 import { formatDate, formatInstant } from '@/src/utils/formatDates'
 
 /** Without `senderName`, the message is the user's own. */
-function Bubble({ text, senderName, caption }) {
+function Bubble({ text, senderName, caption, captionColor = colors.textMuted }) {
   const { t } = useTranslation()
   const isOwn = !senderName
   return (
@@ -21,9 +21,9 @@ function Bubble({ text, senderName, caption }) {
       <View style={[styles.bubble, isOwn && styles.ownBubble]}>
         <Text selectable>{text}</Text>
       </View>
-      <MutedText variant="caption" style={styles.caption}>
+      <Text variant="caption" color={captionColor} style={styles.caption}>
         {caption}
-      </MutedText>
+      </Text>
     </View>
   )
 }
@@ -40,10 +40,15 @@ export const MessageBubble = memo(function MessageBubble({ message, senderName }
 
 export function UnsentBubble({ message, canResend, onResend, onDiscard }) {
   const { t } = useTranslation()
+  const hasFailed = message.status === 'failed'
   return (
     <View>
-      <Bubble text={message.text} caption={t(`chat.statuses.${message.status}`)} />
-      {message.status === 'failed' && (
+      <Bubble
+        text={message.text}
+        caption={t(`chat.statuses.${message.status}`)}
+        captionColor={hasFailed ? colors.danger : colors.textMuted}
+      />
+      {hasFailed && (
         <Row gap="lg" style={styles.actions}>
           <TextButton label={t('common.delete')} color={colors.textMuted} onPress={onDiscard} />
           <TextButton

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useIsCompactScreen } from '@/src/hooks/useIsCompactScreen'
 import { formatNumber, formatSpokenWon, parseWholeNumber } from '@/src/utils/formatNumbers'
 import { joinParts } from '@/src/utils/formatOrders'
 import { getAmountRange } from '@/src/utils/validation'
@@ -15,6 +16,8 @@ const MONTHLY_STEP_KRW = 500_000
  */
 export function AmountField({ orderType, firstStepKrw, value, onChange, ...props }) {
   const { t } = useTranslation()
+  // Eight digits must fit beside the buttons, and the hint repeats the currency.
+  const isCompact = useIsCompactScreen()
   const { minimum, maximum } = getAmountRange(orderType)
   const step = orderType === 'monthly' ? MONTHLY_STEP_KRW : DAILY_STEP_KRW
 
@@ -25,7 +28,7 @@ export function AmountField({ orderType, firstStepKrw, value, onChange, ...props
 
   return (
     <TextField
-      variant="title"
+      variant={isCompact ? 'heading' : 'title'}
       inputMode="numeric"
       placeholder="0"
       value={value === null ? '' : formatNumber(value)}
@@ -33,7 +36,7 @@ export function AmountField({ orderType, firstStepKrw, value, onChange, ...props
       hint={joinParts([value && formatSpokenWon(value), t('order.vatExcluded')])}
       trailing={
         <>
-          <MutedText>{t('units.currency')}</MutedText>
+          {!isCompact && <MutedText>{t('units.currency')}</MutedText>}
           <Stepper
             decreaseLabel={t('common.decreaseBy', { step: formatSpokenWon(step) })}
             increaseLabel={t('common.increaseBy', { step: formatSpokenWon(step) })}

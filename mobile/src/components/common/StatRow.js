@@ -7,7 +7,7 @@ import { MutedText, Text } from './Text'
 /** @param {{ stats: { label: string, value: string, hasStar?: boolean }[], isInset?: boolean }} props */
 export function StatRow({ stats, isInset }) {
   return (
-    <Row gap="xs" style={[layoutStyles.topAligned, isInset && styles.inset]}>
+    <Row style={[layoutStyles.topAligned, isInset && styles.inset]}>
       {stats.map(({ label, value, hasStar }) => (
         <Column key={label} isFlexible isCentered accessible>
           <Row gap="xs">

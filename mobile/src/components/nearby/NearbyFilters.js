@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/src/components/common/Button'
-import { Chip, ChoiceChips, ScrollingChips } from '@/src/components/common/Chip'
-import { layoutStyles, Row } from '@/src/components/common/Layout'
+import { Chip, ChoiceChips, WrappingChips } from '@/src/components/common/Chip'
+import { layoutStyles } from '@/src/components/common/Layout'
 import { Sheet } from '@/src/components/common/Sheet'
 import { BucketClassOptions } from '@/src/components/machines/BucketClassOptions'
 import { ORDER_TYPES } from '@/src/constants/orders'
@@ -22,24 +22,21 @@ export function NearbyFilters() {
 
   return (
     <>
-      <Row gap="xl">
-        <View style={layoutStyles.flexible}>
-          <ScrollingChips>
-            <ChoiceChips
-              options={[null, ...ORDER_TYPES]}
-              getLabel={(option) => (option ? t(`order.types.${option}.name`) : t('common.all'))}
-              value={type}
-              onChange={(chosenType) => setFilters({ type: chosenType })}
-            />
-          </ScrollingChips>
-        </View>
+      <WrappingChips>
+        <ChoiceChips
+          options={[null, ...ORDER_TYPES]}
+          getLabel={(option) => (option ? t(`order.types.${option}.name`) : t('common.all'))}
+          value={type}
+          onChange={(chosenType) => setFilters({ type: chosenType })}
+        />
+        <View style={layoutStyles.flexible} />
         <Chip
           label={bucketClass ? formatBucketClass(bucketClass, 'size') : t('order.machine')}
           icon="chevron-down"
           isSelected={bucketClass !== null}
           onPress={() => setIsSheetOpen(true)}
         />
-      </Row>
+      </WrappingChips>
       {isSheetOpen && (
         <Sheet
           title={t('order.machine')}

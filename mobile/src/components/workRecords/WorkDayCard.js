@@ -18,7 +18,7 @@ function getActionKey(status, isOperator) {
   return status === 'missing' && isOperator ? 'workRecord.enter' : null
 }
 
-export function WorkDayCard({ day, isOperator, onOpen }) {
+export function WorkDayCard({ day, isOperator, isLatest, onOpen }) {
   const { t } = useTranslation()
   const { workDate, record } = day
   const status = getStatus(record)
@@ -36,7 +36,7 @@ export function WorkDayCard({ day, isOperator, onOpen }) {
       {actionKey && (
         <Button
           label={t(actionKey)}
-          variant={actionKey === 'workRecord.edit' ? 'outline' : 'primary'}
+          variant={isLatest && actionKey !== 'workRecord.edit' ? 'primary' : 'outline'}
           isCompact
           isWrite
           onPress={() => onOpen(day)}

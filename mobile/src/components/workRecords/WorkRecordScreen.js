@@ -66,8 +66,13 @@ function WorkRecords({ order, viewer }) {
             <MutedText>{t(`workRecord.explanations.${viewer}`)}</MutedText>
           </>
         }
-        renderItem={({ item }) => (
-          <WorkDayCard day={item} isOperator={isOperator} onOpen={setOpenDay} />
+        renderItem={({ item, index }) => (
+          <WorkDayCard
+            day={item}
+            isOperator={isOperator}
+            isLatest={index === 0}
+            onOpen={setOpenDay}
+          />
         )}
       />
       {openDay && <DaySheet order={order} day={openDay} onClose={() => setOpenDay(null)} />}
