@@ -54,12 +54,12 @@ export const BidCard = memo(function BidCard({
       {bid.hasOverlappingJob && <Banner text={t('bids.overlap')} />}
       {bid.note !== '' && <Text variant="secondary">“{bid.note}”</Text>}
       <Row isSpread wraps>
-        <Column style={styles.amount}>
-          {isLowest && <Badge tone="warning" label={t('bids.lowest')} />}
-          <Row gap="xs" wraps>
-            <Text variant="title">{formatWon(bid.amountKrw)}</Text>
+        <Column>
+          <Row>
             <MutedText>{pricePeriod}</MutedText>
+            {isLowest && <Badge tone="warning" label={t('bids.lowest')} />}
           </Row>
+          <Text variant="title">{formatWon(bid.amountKrw)}</Text>
         </Column>
         <Button
           label={t('bids.choose')}
@@ -76,6 +76,5 @@ export const BidCard = memo(function BidCard({
 })
 
 const styles = StyleSheet.create({
-  amount: { flexShrink: 1, alignItems: 'flex-start' },
   button: { minWidth: 88, marginLeft: 'auto' },
 })
